@@ -1,4 +1,4 @@
-import { setTimeout } from "node:timers";
+import { setTimeout as sleep } from "node:timers/promises";
 import { createApp } from "./api/app";
 import { createCatalogueSource } from "./api/catalogue-source";
 import { createPool } from "./db/pool";
@@ -21,7 +21,9 @@ async function serve(): Promise<void> {
   app.addHook("onClose", () => pool.end());
 
   const stop = (): void => {
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    void sleep(SHUTDOWN_GRACE_MS, null, { ref: false }).then(() =>
+      app.server.closeAllConnections(),
+    );
     void app.close();
   };
   process.once("SIGINT", stop).once("SIGTERM", stop);

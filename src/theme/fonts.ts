@@ -1,0 +1,14 @@
+import { PlusJakartaSans_500Medium } from "@expo-google-fonts/plus-jakarta-sans/500Medium";
+import { PlusJakartaSans_700Bold } from "@expo-google-fonts/plus-jakarta-sans/700Bold";
+import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { FontSource } from "expo-font";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export const FONTS: Record<string, FontSource> = {
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_700Bold,
+  PlusJakartaSans_800ExtraBold,
+  ...Ionicons.font,
+};

@@ -1,0 +1,14 @@
+declare module "*.catalogue" {
+  const asset: number;
+  export default asset;
+}
+
+declare module "*.png" {
+  const asset: number;
+  export default asset;
+}
+
+declare module "*.wasm" {
+  const asset: number;
+  export default asset;
+}

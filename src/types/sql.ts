@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's database that the app uses. */
+export interface Sql {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, params: SqlValue[]): Promise<{ changes: number }>;
+  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(source: string, params: SqlValue[]): Promise<Row | null>;
+}

@@ -1,0 +1,103 @@
+import { causesSince, noticeKey, type LaterCause } from "@hakika/core/verdict";
+import type { Database } from "@/db/database";
+import * as store from "@/db/history.store";
+import type { CheckResult, HistoryFilter, ScanEntry } from "@/types/history";
+import type { Page, Range } from "@/types/list";
+import type { Signal, Subscribe } from "@/utils/observable";
+
+const REPEAT_WINDOW_MS = 10_000;
+
+export interface HistoryService {
+  subscribe: Subscribe;
+  /** Never rejects: a verdict that could not be saved is still shown. */
+  record(entry: ScanEntry): Promise<CheckResult>;
+  list(filter: HistoryFilter, range: Range): Promise<Page<CheckResult>>;
+  find(id: string): Promise<CheckResult | undefined>;
+  /** Keeps one result at hand, so that its screen has it in the first frame. */
+  hold(result: CheckResult): void;
+  held(id: string): CheckResult | undefined;
+  /** The newest check of each product that was withdrawn since, unless it was dismissed. */
+  alerts(): Promise<CheckResult[]>;
+  dismissAlerts(barcode: string): Promise<void>;
+  remove(id: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+function toResult({ entry, flagged }: store.StoredEntry): CheckResult {
+  return { ...entry, laterCauses: flagged ? causesSince(entry, flagged) : [], isSaved: true };
+}
+
+const alertKey = (cause: LaterCause): string =>
+  cause.kind === "withdrawn" ? cause.kind : noticeKey(cause.notice);
+
+export function createHistoryService(database: Database, changed: Signal): HistoryService {
+  let atHand: CheckResult | undefined;
+  const held = (id: string): CheckResult | undefined => (atHand?.id === id ? atHand : undefined);
+
+  function save(entry: ScanEntry): Promise<CheckResult> {
+    const windowStart = new Date(Date.parse(entry.scannedAt) - REPEAT_WINDOW_MS).toISOString();
+    return database.transact(async (sql) => {
+      const repeated =
+        entry.method === "camera" ? await store.findSameScan(sql, entry, windowStart) : undefined;
+      if (!repeated) await store.addEntry(sql, entry);
+      return toResult(repeated ?? { entry, dismissedAlerts: [] });
+    });
+  }
+
+  async function erase(id?: string): Promise<void> {
+    await database.run((sql) => store.eraseEntries(sql, id));
+    atHand = undefined;
+    changed.emit();
+  }
+
+  return {
+    subscribe: changed.subscribe,
+    held,
+    remove: erase,
+    clear: () => erase(),
+
+    hold(result) {
+      atHand = result;
+    },
+
+    async record(entry) {
+      const result = await save(entry).catch(() => ({ ...entry, laterCauses: [], isSaved: false }));
+      atHand = result;
+      changed.emit();
+      return result;
+    },
+
+    async list(filter, range) {
+      const stored = await database.run((sql) => store.listEntries(sql, filter, range));
+      return { items: stored.map(toResult) };
+    },
+
+    async find(id) {
+      if (held(id)?.isSaved === false) return held(id);
+      const stored = await database.run((sql) => store.findEntry(sql, id));
+      return stored && toResult(stored);
+    },
+
+    async alerts() {
+      const newest = new Map<string, CheckResult>();
+      for (const stored of await database.run(store.listChangedEntries)) {
+        const result = toResult(stored);
+        const isNews = result.laterCauses.some(
+          (cause) => !stored.dismissedAlerts.includes(alertKey(cause)),
+        );
+        if (isNews && !newest.has(result.barcode)) newest.set(result.barcode, result);
+      }
+      return [...newest.values()];
+    },
+
+    async dismissAlerts(barcode) {
+      await database.transact(async (sql) => {
+        for (const result of (await store.listChangedEntries(sql)).map(toResult)) {
+          if (result.barcode !== barcode) continue;
+          await store.setDismissedAlerts(sql, result.id, result.laterCauses.map(alertKey));
+        }
+      });
+      changed.emit();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { OutOfDateNote } from "@/components/catalogue/OutOfDateNote";
+import { CatalogueStatusLine } from "@/components/home/CatalogueStatusLine";
+import { HomeHeader } from "@/components/home/HomeHeader";
+import { RecentChecks } from "@/components/home/RecentChecks";
+import { ScanCard } from "@/components/home/ScanCard";
+import { WithdrawalAlerts } from "@/components/home/WithdrawalAlerts";
+import { Heading } from "@/components/ui/Heading";
+import { ScrollBody, TabScreen } from "@/components/ui/Screen";
+
+export default function HomeRoute(): ReactNode {
+  return (
+    <TabScreen>
+      <ScrollBody>
+        <HomeHeader />
+        <Heading size="title">{"Check it before\nyou buy it."}</Heading>
+        <ScanCard />
+        <WithdrawalAlerts />
+        <OutOfDateNote />
+        <CatalogueStatusLine />
+        <RecentChecks />
+      </ScrollBody>
+    </TabScreen>
+  );
+}

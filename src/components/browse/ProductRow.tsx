@@ -1,0 +1,26 @@
+import type { Product } from "@hakika/core/product";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { CATEGORY_ICONS } from "@/theme/categories";
+import { VERDICT_LOOKS } from "@/theme/verdicts";
+import { ListRow } from "../ui/ListRow";
+
+export function ProductRow({ product }: { product: Product }): ReactNode {
+  const { barcode, name, brand, packSize, category, status, batchNotices } = product;
+  const warning = status === "withdrawn" ? VERDICT_LOOKS.warning : undefined;
+  const noticeMark = batchNotices?.length ? "Alert on some batches" : undefined;
+  return (
+    <View className="px-5.5 pb-3.5">
+      <ListRow
+        testID="product-row"
+        title={name}
+        caption={packSize ? `${brand} · ${packSize}` : brand}
+        icon={warning?.icon ?? CATEGORY_ICONS[category]}
+        tile={warning}
+        mark={warning ? "Withdrawn" : noticeMark}
+        onPress={() => router.navigate({ pathname: "/product/[barcode]", params: { barcode } })}
+      />
+    </View>
+  );
+}

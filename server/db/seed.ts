@@ -35,6 +35,7 @@ const switchRecording = (state: "ENABLE" | "DISABLE"): string => `
 export function seed(pool: Pool, catalogue: WholeCatalogue): Promise<boolean> {
   const { version, updatedAt, products } = catalogue;
   return inTransaction(pool, async (client) => {
+    await client.query("SET LOCAL hakika.bookkeeping = on");
     const { rowCount } = await client.query(
       `WITH claimed AS (
          UPDATE catalogue_counter SET version = $1, updated_at = $2 WHERE version = 0 RETURNING *

@@ -163,6 +163,7 @@ describe("two operators", () => {
   });
 
   test("cannot truncate rows that their older snapshot hides from the log", async () => {
+    await pool.query("DELETE FROM batch_notices");
     const stale = await givenTransaction(pool, "BEGIN ISOLATION LEVEL REPEATABLE READ; SELECT 1");
     await addNotice(pool, { barcode: C });
 

@@ -13,6 +13,8 @@ import { counted, say } from "./terminal";
 const PRODUCTS_FILE = "products.catalogue";
 const VERSION_FILE = "version.json";
 
+const barcodedSchema = v.object({ barcode: v.string() });
+
 const bundleSchema = v.pipe(
   v.string(),
   v.parseJson(undefined, "is not JSON"),
@@ -26,9 +28,11 @@ const bundleSchema = v.pipe(
 function parseBundle(text: string, subject: string): WholeCatalogue {
   const result = v.safeParse(bundleSchema, text, { abortEarly: true });
   if (result.success) return result.output;
-  const [issue] = result.issues;
-  const fault = `${v.getDotPath(issue) ?? "it"} ${issue.message}`;
-  throw new Error(`The app would refuse ${subject}: ${fault}.`);
+  const [{ path = [], message }] = result.issues;
+  const steps = path.map(({ key, value }) =>
+    v.is(barcodedSchema, value) ? value.barcode : String(key),
+  );
+  throw new Error(`The app would refuse ${subject}: ${steps.join(" > ") || "it"} ${message}.`);
 }
 
 export async function seedFromBundle(pool: Pool, folder: string): Promise<void> {
@@ -43,7 +47,7 @@ export async function seedFromBundle(pool: Pool, folder: string): Promise<void> 
 }
 
 export async function writeBundle(pool: Pool, folder: string): Promise<void> {
-  const { version, updatedAt, products } = await readFilledCatalogue(pool);
+  const { version, updatedAt, products } = await readFilledCatalogue(pool, "Bundling");
   const edition = JSON.stringify({ version, updatedAt, productCount: products.length });
   // One product a line, so that a release's diff shows which of them changed.
   const lines = products.map((product) => JSON.stringify(product)).join(",\n");

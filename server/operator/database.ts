@@ -38,9 +38,10 @@ export async function withDatabase(work: (pool: Pool) => Promise<void>): Promise
   }
 }
 
-export async function readFilledCatalogue(pool: Pool): Promise<WholeCatalogue> {
+/** `task` names the work that follows, which takes a while on a large catalogue. */
+export async function readFilledCatalogue(pool: Pool, task: string): Promise<WholeCatalogue> {
   const { productCount: count } = await readVersion(pool);
   if (count === 0) throw new Error('The catalogue is empty. Run "seed" or "import" first.');
-  if (count > MANY_PRODUCTS) showProgress(`Collecting ${counted(count, "product")}`);
+  if (count > MANY_PRODUCTS) showProgress(`${task} ${counted(count, "product")}`);
   return readCatalogue(pool);
 }

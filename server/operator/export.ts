@@ -1,10 +1,10 @@
 import { existsSync } from "node:fs";
 import { dirname, extname } from "node:path";
 import type { Pool } from "pg";
-import writeXlsxFile, { type Cell, type Sheet } from "write-excel-file/node";
+import writeXlsxFile, { type Cell, type Sheet } from "write-excel-file/universal";
 import { readFilledCatalogue } from "./database";
 import { replaceFile } from "./files";
-import { NOTICE_FIELDS, PRODUCT_FIELDS, written, type Field, type FieldValue } from "./records";
+import { exported, NOTICE_FIELDS, PRODUCT_FIELDS, type Field, type FieldValue } from "./records";
 import { counted, say } from "./terminal";
 
 const WIDE_FIELDS: Field[] = ["name", "manufacturer", "statusReason", "reference", "reason"];
@@ -23,7 +23,7 @@ function toSheet<Name extends Field>(
     columns: fields.map((field) => ({ width: WIDE_FIELDS.includes(field) ? 45 : 18 })),
     data: [
       fields.map((value): Cell => ({ value, fontWeight: "bold" })),
-      ...records.map((record) => fields.map((field) => textCell(written(record[field])))),
+      ...records.map((record) => fields.map((field) => textCell(exported(record[field])))),
     ],
   };
 }
@@ -37,7 +37,7 @@ export async function exportCatalogue(pool: Pool, path: string, overwrite = fals
     throw new Error(`${path} already exists. Choose another name, or add --overwrite.`);
   }
 
-  const { version, products } = await readFilledCatalogue(pool);
+  const { version, products } = await readFilledCatalogue(pool, "Exporting");
   const notices = products.flatMap(({ barcode, batchNotices }) =>
     (batchNotices ?? []).map((notice) => ({ barcode, ...notice })),
   );
@@ -45,7 +45,7 @@ export async function exportCatalogue(pool: Pool, path: string, overwrite = fals
     toSheet("Products", PRODUCT_FIELDS, products),
     toSheet("Batch notices", NOTICE_FIELDS, notices),
   ]);
-  await replaceFile(path, await workbook.toBuffer());
+  await replaceFile(path, Buffer.from(await workbook.toArrayBuffer()));
   say([
     `Exported ${counted(products.length, "product")} and ${counted(notices.length, "batch notice")} at version ${version} to ${path}.`,
   ]);

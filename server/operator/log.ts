@@ -33,7 +33,7 @@ export async function showLog(pool: Pool, limit: number, barcode?: string): Prom
       .slice(0, limit)
       .map(
         (row) =>
-          `${row.changed_at} UTC  version ${row.version}  ${row.changed_by} ${describe(row)}`,
+          `${row.changed_at} UTC  version ${row.version}  ${row.changed_by}  ${describe(row)}`,
       ),
   );
   if (rows.length > limit) warn([`Stopped after ${counted(limit, "change")}. --limit shows more.`]);

@@ -28,14 +28,20 @@ Exit codes:
 
 const IMPORT_GUIDE = `
 A sheet with a batch column holds batch notices; any other holds products.
-  Products:       ${PRODUCT_FIELDS.join(", ")}
-  Batch notices:  ${NOTICE_FIELDS.join(", ")}
+
+Columns of products:
+  ${PRODUCT_FIELDS.join(", ")}
+Columns of batch notices:
+  ${NOTICE_FIELDS.join(", ")}
 
 Blank cells keep what is stored, markets are merged, and nothing is deleted.
 A file may hold up to ${counted(MAX_ROWS, "row")} and ${MAX_FILE_BYTES / MEGABYTE} MB.
 
 Example:
   npm run catalogue -- import register.xlsx --set markets=KE --dry-run`;
+
+// Typed without the "--", the option goes to npm, and the import would be a real one.
+const npmTookDryRun = process.env.npm_config_dry_run === "true" || undefined;
 
 const folderOption = new Option("--folder <path>", "where the app's bundled catalogue is")
   .default("assets/catalogue")
@@ -67,7 +73,7 @@ program
   .command("import")
   .description("add, change and withdraw products, or add batch notices")
   .argument("<file>", "a CSV or .xlsx file", typedPath)
-  .option("--dry-run", "show what would change, and save nothing")
+  .option("--dry-run", "show what would change, and save nothing", npmTookDryRun)
   .option(
     "--set <column=value>",
     "fill a missing column, or its blank cells (repeatable)",

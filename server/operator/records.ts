@@ -21,9 +21,15 @@ export type FieldValues = Record<string, FieldValue>;
 export const PRODUCT_FIELDS = Object.keys(productRecordSchema.entries) as (keyof ProductRecord)[];
 export const NOTICE_FIELDS = Object.keys(noticeRecordSchema.entries) as (keyof NoticeRecord)[];
 
-/** A value as a cell holds it. */
+const NOT_IN_WORKBOOKS = /[^\P{Cc}\t\n\r]|[\p{Noncharacter_Code_Point}\ufffd]/gu;
+
 export function written(value: FieldValue): string {
   return Array.isArray(value) ? value.join("|") : (value ?? "");
+}
+
+/** A value as an exported cell holds it. */
+export function exported(value: FieldValue): string {
+  return written(value).replace(NOT_IN_WORKBOOKS, " ");
 }
 
 /** Such as `markets "NG" -> "NG|KE"; brand "A" -> "B"`. Empty when nothing differs. */

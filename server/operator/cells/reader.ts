@@ -32,5 +32,5 @@ export function glossary<Value extends string>(
 export const SCIENTIFIC = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
 
 export const ROUNDED = new Fault(
-  "is in scientific notation: a spreadsheet has rounded its digits away. Format the column as text and enter it again",
+  "is in scientific notation, in which spreadsheets lose digits. Format the column as text and enter it again",
 );

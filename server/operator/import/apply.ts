@@ -7,7 +7,7 @@ import { counted, showProgress } from "../terminal";
 import type { Change, Outcome } from "./change";
 import { groupEntries, type Entry } from "./entry";
 
-export interface Importer<Item> {
+interface Importer<Item> {
   plan: (barcode: string, entries: Entry[], stored: Product | undefined) => Change<Item>[];
   save: (client: PoolClient, items: Item[]) => Promise<void>;
 }

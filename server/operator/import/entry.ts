@@ -4,7 +4,7 @@ import { isFilled, textOf, type Cell, type Row } from "../sheets/sheet";
 import { quoted } from "../terminal";
 import type { Table } from "./table";
 
-export interface Problem {
+interface Problem {
   /** None for a fault of the whole row. */
   fields: Field[];
   cause: string;
@@ -25,6 +25,10 @@ export class Entry {
     return this.problems.length > 0;
   }
 
+  isRefusedFor(field: Field): boolean {
+    return this.problems.some(({ fields }) => fields.includes(field));
+  }
+
   /** Empty when the row says nothing about the field. */
   text(field: Field): string {
     return textOf(this.cell(field));
@@ -41,7 +45,8 @@ export class Entry {
   }
 
   refuse(fields: Field[], cause: string): void {
-    this.problems.push({ fields, cause });
+    // A fault of the whole row, such as shifted cells, explains whatever else is wrong with it.
+    if (this.problems[0]?.fields.length !== 0) this.problems.push({ fields, cause });
   }
 
   private cell(field: Field): Cell {
@@ -72,10 +77,11 @@ export function groupEntries(
   entries: Entry[],
   field: Field,
   keyOf: Reader<string>,
+  whenBlank = "missing",
 ): Map<string, Entry[]> {
   const groups = new Map<string, Entry[]>();
   for (const entry of entries) {
-    if (!entry.text(field)) entry.refuse([field], "missing");
+    if (!entry.text(field)) entry.refuse([field], whenBlank);
     const key = entry.read(field, keyOf);
     if (key === undefined) continue;
     const group = groups.get(key);

@@ -8,7 +8,7 @@ export type TableKind = (typeof TABLE_KINDS)[number];
 const BARCODE = `barcodes, product barcode, GTIN, GTIN-13, GTIN-14, EAN, EAN-13, UPC, UPC-A,
   code-barres, code à barres`;
 
-const FIELD_NAMED: Record<TableKind, (heading: string) => Field | undefined> = {
+const SPELLINGS: Record<TableKind, (heading: string) => Field | undefined> = {
   products: glossary<keyof ProductRecord>({
     barcode: BARCODE,
     name: "product, item name, nom, produit, nom du produit",
@@ -25,8 +25,8 @@ const FIELD_NAMED: Record<TableKind, (heading: string) => Field | undefined> = {
   }),
   notices: glossary<keyof NoticeRecord>({
     barcode: BARCODE,
-    batch: `batches, lot, lots, B/N, affected batch, affected batches, affected lot, affected lots,
-      numéro de lot, n° de lot`,
+    batch: `batches, lot, lots, B/N, B.No., affected batch, affected batches, affected lot,
+      affected lots, numéro de lot, n° de lot`,
     kind: "type, status, notice type, alert type",
     authority: "regulator, agency, issuer, issued by, issuing authority, autorité",
     reference: "ref, alert, alert reference, notice number",
@@ -36,27 +36,37 @@ const FIELD_NAMED: Record<TableKind, (heading: string) => Field | undefined> = {
 };
 
 /** Headings that are used only where the other columns leave them one meaning. */
-const LOOSE_HEADINGS = new Map<string, Field[]>([
-  ["country", ["originCountry", "markets"]],
-  ["countries", ["markets"]],
-  ["productdescription", ["name"]],
-  ["itemdescription", ["name"]],
-]);
+const LOOSE_HEADINGS: [folded: RegExp, meanings: Field[]][] = [
+  [/^country$/, ["originCountry", "markets"]],
+  [/^countries$/, ["markets"]],
+  [/^(product|item)description$/, ["name"]],
+  [/status$|^(is)?active$/, ["status"]],
+  [/reason/, ["statusReason"]],
+];
 
 const REMARK = /\([^()]*\)/g;
-const SUFFIX = /(name|numbers?|nos?|code)$/;
+// "Batch code" is the batch, but "Product code" is not the product's name.
+const NUMBERED_FIELDS: Field[] = ["barcode", "batch", "reference", "originCountry"];
+
+function fieldNamed(kind: TableKind, text: string): Field | undefined {
+  const without = (suffix: RegExp): Field | undefined =>
+    SPELLINGS[kind](fold(text).replace(suffix, ""));
+  const numbered = without(/(numbers?|nos?|code)$/);
+  return (
+    SPELLINGS[kind](text) ?? without(/name$/) ?? NUMBERED_FIELDS.find((field) => field === numbered)
+  );
+}
 
 /** Also reads "Batch No.", "Barcode (13 digits)" and "GTIN/EAN". */
 export function fieldOf(kind: TableKind, heading: string): Field | undefined {
-  const named = (text: string): Field | undefined =>
-    FIELD_NAMED[kind](text) ?? FIELD_NAMED[kind](fold(text).replace(SUFFIX, ""));
   const plain = heading.replace(REMARK, "");
-  const [first, ...others] = plain.split("/").map(named);
-  return named(plain) ?? (others.every((other) => other === first) ? first : undefined);
+  const [first, ...others] = plain.split("/").map((part) => fieldNamed(kind, part));
+  return fieldNamed(kind, plain) ?? (others.every((other) => other === first) ? first : undefined);
 }
 
 export function looseFieldsOf(kind: TableKind, heading: string): Field[] {
-  return (kind === "products" && LOOSE_HEADINGS.get(fold(heading))) || [];
+  if (kind !== "products") return [];
+  return LOOSE_HEADINGS.find(([pattern]) => pattern.test(fold(heading)))?.[1] ?? [];
 }
 
 export function mayHoldBatches(heading: string): boolean {

@@ -1,5 +1,5 @@
 import type { Reader } from "../cells/reader";
-import { written, type Field, type FieldValue, type FieldValues } from "../records";
+import { exported, type Field, type FieldValue, type FieldValues } from "../records";
 import { textOf } from "../sheets/sheet";
 import { quoted } from "../terminal";
 import type { Entry } from "./entry";
@@ -15,7 +15,7 @@ function refuseBoth(one: Entry, other: Entry, field: Field, subject: string): vo
     [one, other],
     [other, one],
   ] as const) {
-    if (entry.problems.some(({ fields }) => fields.includes(field))) continue;
+    if (entry.isRefusedFor(field)) continue;
     entry.refuse(
       [field],
       `${subject} is listed twice, here with ${quoted(entry.text(field))} and on ${nameOf(rival, entry)} with ${quoted(rival.text(field))}`,
@@ -46,7 +46,7 @@ export function mergeEntries<Item extends FieldValues>(
       const old = stored?.[field];
       // What SQL stored may be untidier than a sheet may be, and an export must import back.
       const value = entry.read(field, (text, cell) =>
-        text === textOf(written(old)) ? old : reader(text, cell),
+        text === old || text === textOf(exported(old)) ? old : reader(text, cell),
       );
       if (!value) continue;
       const source = sources.get(field);

@@ -3,11 +3,10 @@ import type { BatchNotice, Product } from "@hakika/core/product";
 import * as v from "valibot";
 import { readBatch } from "../cells/batch";
 import { dateReader, settledOrder, type DateOrder } from "../cells/dates";
-import { Fault } from "../cells/reader";
+import { Fault, type Reader } from "../cells/reader";
 import { textReader } from "../cells/text";
 import { readNoticeKind } from "../cells/words";
-import { noticeRecordSchema, type NoticeRecord } from "../records";
-import { textOf } from "../sheets/sheet";
+import { exported, noticeRecordSchema, type NoticeRecord } from "../records";
 import { editOf, type Change } from "./change";
 import { groupEntries, type Entry } from "./entry";
 import { holdBackTogether, mergeEntries, refuseAll, requireFields, type Readers } from "./merge";
@@ -29,15 +28,19 @@ export function noticeReaders(entries: Entry[], order?: DateOrder): Readers<Word
 
 /** Groups rows under the batch's stored spelling, or else its first one in the file. */
 function groupByBatch(entries: Entry[], stored: BatchNotice[]): Map<string, Entry[]> {
-  const exact = new Map(stored.map(({ batch }) => [textOf(batch), batch]));
+  const exact = new Map(stored.map(({ batch }) => [exported(batch), batch]));
   const alike = new Map(stored.map(({ batch }) => [batchKey(batch), batch]));
-  return groupEntries(entries, "batch", (text, cell) => {
-    const batch = exact.get(text) ?? readBatch(text, cell);
-    if (batch instanceof Fault || exact.has(text)) return batch;
+  const readSpelling: Reader<string> = (text, cell) => {
+    const known = exact.get(String(cell));
+    if (known) return known;
+    const batch = readBatch(text, cell);
+    if (batch instanceof Fault) return batch;
     const spelling = alike.get(batchKey(batch)) ?? batch;
     alike.set(batchKey(batch), spelling);
     return spelling;
-  });
+  };
+  const whenBlank = "missing. If the whole sheet is about products, not batches, add --as products";
+  return groupEntries(entries, "batch", readSpelling, whenBlank);
 }
 
 /** What the rows of one barcode make of its notices, leaving out those that are refused. */

@@ -43,8 +43,7 @@ function checkStatus(
   draft: Partial<ProductRecord>,
   before?: ProductRecord,
 ): void {
-  if (entries.some(({ problems }) => problems.some(({ fields }) => fields.includes("status"))))
-    return;
+  if (entries.some((entry) => entry.isRefusedFor("status"))) return;
   if (draft.status === "withdrawn") {
     if (before?.status === "withdrawn" || isGiven(entries, "statusReason")) return;
     refuseAll(
@@ -73,30 +72,24 @@ function checkStatus(
   }
 }
 
-function withdrawalOf({ barcode, name, statusReason }: ProductRecord, scope: string): Outcome {
-  return { action: "withdrawn", detail: `${barcode} ${name} (${scope}): ${statusReason}` };
-}
-
 function compare(
   before: ProductRecord | undefined,
   after: ProductRecord,
   mayReinstate: boolean,
 ): Change<ProductRecord> {
   const subject = `${after.barcode} ${after.name}`;
-  const isWithdrawn = after.status === "withdrawn";
-  if (!before) {
-    const added: Outcome = { action: "added", detail: subject };
-    return {
-      item: after,
-      outcomes: isWithdrawn ? [added, withdrawalOf(after, "new, every batch")] : [added],
-    };
-  }
+  const withdrawals: Outcome[] =
+    after.status === "withdrawn"
+      ? [{ action: "withdrawn", detail: `${subject} (every batch): ${after.statusReason}` }]
+      : [];
+  if (!before)
+    return { item: after, outcomes: [{ action: "added", detail: subject }, ...withdrawals] };
   if (before.status === after.status) return editOf(subject, before, after);
 
   const { status, statusReason } = before;
   const rest = editOf(subject, before, { ...after, status, statusReason });
   const edits = rest.item ? rest.outcomes : [];
-  if (isWithdrawn) return { item: after, outcomes: [...edits, withdrawalOf(after, "every batch")] };
+  if (after.status === "withdrawn") return { item: after, outcomes: [...edits, ...withdrawals] };
   if (mayReinstate) {
     const detail = `${subject}, which was withdrawn for: ${statusReason}`;
     return {

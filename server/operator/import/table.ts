@@ -62,6 +62,17 @@ function findColumns(
   return columns;
 }
 
+// Skipped as one bad row, a second header would leave its rows under the first one's meanings.
+function checkOneTable(sheet: string | undefined, body: Row[], columns: Table["columns"]): void {
+  const barcodeIndex = columns.get("barcode") ?? 0;
+  const second = body.find(
+    ({ cells }) => !/\d{7}/.test(textOf(cells[barcodeIndex])) && headerScore(cells) > 1,
+  );
+  if (!second) return;
+  const place = describePlace(sheet, `line ${second.line}`);
+  throw new Error(`${place} is a second header. Give each table a sheet or file of its own.`);
+}
+
 /** Gives nothing for a sheet that has no barcode column, such as a cover page. */
 export function findTable({ name, rows }: Sheet, options: ImportOptions): Table | undefined {
   const scores = rows.slice(0, MAX_TITLE_ROWS + 1).map(({ cells }) => headerScore(cells));
@@ -80,8 +91,10 @@ export function findTable({ name, rows }: Sheet, options: ImportOptions): Table 
   const columns = findColumns({ kind, headings, presets }, place);
   const used = new Set(columns.values());
   // A list made for printing repeats its header on every page.
-  const repeatsHeader = ({ cells }: Row): boolean =>
-    headings.every((heading, index) => textOf(cells[index]) === heading);
+  const body = rows
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => headings.some((heading, index) => textOf(cells[index]) !== heading));
+  checkOneTable(name, body, columns);
 
   return {
     kind,
@@ -91,7 +104,7 @@ export function findTable({ name, rows }: Sheet, options: ImportOptions): Table 
     columns,
     unused: [...headings.keys()].filter((index) => !used.has(index)),
     presets,
-    rows: rows.slice(headerIndex + 1).filter((row) => !repeatsHeader(row)),
+    rows: body,
   };
 }
 

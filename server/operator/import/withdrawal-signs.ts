@@ -5,7 +5,7 @@ import type { Table } from "./table";
 
 // Regulators often say that a product is withdrawn somewhere other than in a status column.
 const WITHDRAWAL =
-  /recall|withdraw|banned|prohibited|suspended|revoked|cancell?ed|de-?registered|unregistered|blacklist|falsifi|counterfeit|\bfakes?\b|substandard|rappel|retiré|retrait|interdit|suspendu|contrefa/i;
+  /recall|withdraw|banned|prohibited|suspended|revoked|cancell?ed|de-?registered|unregistered|delisted|blacklist|falsifi|counterfeit|\bfakes?\b|substandard|rappel|retiré|retrait|interdit|suspendu|contrefa/i;
 const DENIAL = /^(no?|non|none|false|0|n\/?a|-*)$/i;
 
 /** Stops a list that calls itself one of recalls, and has no status, from reading as active. */
@@ -35,6 +35,7 @@ export function checkCaptions(entries: Entry[]): void {
 /** A cell that is not imported and yet speaks of a withdrawal. */
 export function withdrawalAside({ table, row }: Entry): string | undefined {
   for (const index of table.unused) {
+    if (index >= row.cells.length) break;
     const heading = table.headings[index] ?? "";
     const text = textOf(row.cells[index]);
     if (WITHDRAWAL.test(text) || (WITHDRAWAL.test(heading) && !DENIAL.test(text))) {

@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { checkRowCount } from "./limits";
+import { checkRowCount, checkRowSize } from "./limits";
 import { isFilled, type Cell, type Row } from "./sheet";
 
 /** How much a row looks like the header. */
@@ -33,9 +33,12 @@ export function readCsv(bytes: Buffer, headerScore: HeaderScore): Row[] {
   Papa.parse<string[]>(text, {
     delimiter: findSeparator(text, headerScore),
     newline: "\n",
+    // The fast mode splits the whole text before any limit is checked.
+    fastMode: false,
     step: ({ data: cells, errors, meta }) => {
       // A stray quotation mark swallows the rows after it, so no part of the file can be trusted.
       if (errors.length > 0) throw new Error(`line ${line} has an unmatched quotation mark`);
+      checkRowSize({ line, cells });
       if (cells.some(isFilled)) checkRowCount(rows.push({ line, cells }));
       line += text.slice(start, meta.cursor).split("\n").length - 1;
       start = meta.cursor;

@@ -1,4 +1,5 @@
 import { counted } from "../terminal";
+import type { Row } from "./sheet";
 
 export const MEGABYTE = 1_000_000;
 
@@ -7,6 +8,18 @@ export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
 /** Counted up to each sheet's furthest cell, since the empty ones take memory too. */
 export const MAX_CELLS = 50_000_000;
 export const MAX_ROWS = 250_000;
+/** A spreadsheet may save every row of its grid, filled or not. */
+const MAX_LINES = 2_000_000;
+const MAX_ROW_LENGTH = 100_000;
+
+export function checkRowSize({ line, cells }: Row): void {
+  if (line > MAX_LINES) throw new Error(`it is over the limit of ${counted(MAX_LINES, "line")}`);
+  if (
+    cells.reduce<number>((length, cell) => length + String(cell).length + 1, 0) > MAX_ROW_LENGTH
+  ) {
+    throw new Error(`line ${line} is over the limit of ${counted(MAX_ROW_LENGTH, "character")}`);
+  }
+}
 
 export function checkRowCount(filledRows: number): void {
   if (filledRows > MAX_ROWS) {

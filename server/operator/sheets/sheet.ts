@@ -26,5 +26,5 @@ export function textOf(cell: Cell = ""): string {
 }
 
 export function isFilled(cell: Cell): boolean {
-  return textOf(cell) !== "";
+  return cell !== "" && textOf(cell) !== "";
 }

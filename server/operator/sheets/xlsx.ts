@@ -1,10 +1,8 @@
-import { strFromU8, unzipSync, type Unzipped } from "fflate";
-import readXlsxFile from "read-excel-file/universal";
+import readXlsxFile, { type SheetData } from "read-excel-file/universal";
 import { counted } from "../terminal";
-import { checkRowCount, MAX_CELLS, MAX_UNPACKED_BYTES, MEGABYTE } from "./limits";
-import { isFilled, type Cell, type Sheet } from "./sheet";
-
-const CELL_ADDRESS = /\sr=["']([A-Z]*)(\d+)["']/g;
+import { checkRowCount, checkRowSize, MAX_CELLS, MAX_UNPACKED_BYTES, MEGABYTE } from "./limits";
+import { isFilled, type Cell, type Row, type Sheet } from "./sheet";
+import { readLayouts, unpackedBytes, type Merge } from "./xlsx-layout";
 
 async function orUnreadable<Result>(read: () => Result | Promise<Result>): Promise<Result> {
   try {
@@ -16,39 +14,25 @@ async function orUnreadable<Result>(read: () => Result | Promise<Result>): Promi
   }
 }
 
-// Read from the archive's index. No part is ever given more memory than it declares there.
-function unpackedBytes(archive: Buffer): number {
-  let total = 0;
-  unzipSync(archive, {
-    filter: ({ size, originalSize }) => {
-      total += Math.max(size, originalSize);
-      return false;
-    },
-  });
-  return total;
-}
-
-function columnNumber(letters: string): number {
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
-}
-
-// The reader fills in a rectangle, so one stray cell in a far corner would exhaust the memory.
-function spannedCells(parts: Unzipped): number {
-  let total = 0;
-  for (const [path, bytes] of Object.entries(parts)) {
-    if (!path.includes("worksheets/")) continue;
-    let [width, height] = [1, 0];
-    for (const [, column = "", row] of strFromU8(bytes).matchAll(CELL_ADDRESS)) {
-      width = Math.max(width, columnNumber(column));
-      height = Math.max(height, Number(row));
-    }
-    total += width * height;
-  }
-  return total;
-}
-
 function toCell(value: unknown): Cell {
   return typeof value === "boolean" ? String(value) : ((value ?? "") as Cell);
+}
+
+// A sheet that holds only a chart has no data.
+function toRows(data: SheetData = [], merges: Merge[] = []): Row[] {
+  const grid = data.map((values) => values.map(toCell));
+  // One "Recalled" merged down five rows is stored in the first, and is about all five.
+  for (const { column, firstRow, lastRow } of merges) {
+    const value = grid[firstRow]?.[column];
+    for (let row = firstRow + 1; value && row <= lastRow; row += 1) {
+      const cells = grid[row];
+      if (cells?.[column] !== "") break;
+      cells[column] = value;
+    }
+  }
+  const rows = grid.map((cells, index) => ({ line: index + 1, cells }));
+  rows.forEach(checkRowSize);
+  return rows.filter(({ cells }) => cells.some(isFilled));
 }
 
 export async function readXlsx(archive: Buffer): Promise<Sheet[]> {
@@ -57,17 +41,17 @@ export async function readXlsx(archive: Buffer): Promise<Sheet[]> {
       `it is over the limit of ${MAX_UNPACKED_BYTES / MEGABYTE} MB once unpacked. Split it`,
     );
   }
-  if (spannedCells(await orUnreadable(() => unzipSync(archive))) > MAX_CELLS) {
+  const layouts = await orUnreadable(() => readLayouts(archive));
+  if (layouts.reduce((total, { spannedCells }) => total + spannedCells, 0) > MAX_CELLS) {
     throw new Error(
       `it spans more than the limit of ${counted(MAX_CELLS, "cell")}. Delete the rows and columns beyond its table`,
     );
   }
 
-  const sheets = (await orUnreadable(() => readXlsxFile(archive))).map(({ sheet, data }) => ({
+  const workbook = await orUnreadable(() => readXlsxFile(archive, { trim: false }));
+  const sheets = workbook.map(({ sheet, data }, index) => ({
     name: sheet,
-    rows: data
-      .map((values, index) => ({ line: index + 1, cells: values.map(toCell) }))
-      .filter(({ cells }) => cells.some(isFilled)),
+    rows: toRows(data, layouts[index]?.merges),
   }));
   checkRowCount(sheets.reduce((total, { rows }) => total + rows.length, 0));
   return sheets;

@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require("expo/metro-config");
-const { withNativewind } = require("nativewind/metro");
+const { createMetroConfig } = require("./scripts/lib/metro-config");
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push("wasm", "catalogue");
-
-module.exports = withNativewind(config);
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,3 @@
+require("../scripts/lib/load-env");
+
+process.loadEnvFile(`${__dirname}/defaults.env`);

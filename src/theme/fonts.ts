@@ -1,10 +1,14 @@
-import { PlusJakartaSans_500Medium } from "@expo-google-fonts/plus-jakarta-sans/500Medium";
-import { PlusJakartaSans_700Bold } from "@expo-google-fonts/plus-jakarta-sans/700Bold";
-import { PlusJakartaSans_800ExtraBold } from "@expo-google-fonts/plus-jakarta-sans/800ExtraBold";
-import Ionicons from "@expo/vector-icons/Ionicons";
+import createIconSet from "@expo/vector-icons/createIconSet";
 import type { FontSource } from "expo-font";
+import PlusJakartaSans_500Medium from "@/assets/fonts/trimmed/500Medium.ttf";
+import PlusJakartaSans_700Bold from "@/assets/fonts/trimmed/700Bold.ttf";
+import PlusJakartaSans_800ExtraBold from "@/assets/fonts/trimmed/800ExtraBold.ttf";
+import glyphs from "@/assets/fonts/trimmed/glyphs.json";
+import icons from "@/assets/fonts/trimmed/icons.ttf";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
+
+export const Ionicons = createIconSet<IconName, string>(glyphs, "HakikaIonicons", icons);
 
 export const FONTS: Record<string, FontSource> = {
   PlusJakartaSans_500Medium,

@@ -1,8 +1,7 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
 import { useTheme } from "@/context/ThemeContext";
 import type { ColorName } from "@/theme/colors";
-import type { IconName } from "@/theme/fonts";
+import { Ionicons, type IconName } from "@/theme/fonts";
 
 interface Props {
   name: IconName;

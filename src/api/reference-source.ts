@@ -39,7 +39,8 @@ export function createOpenBeautyFacts(
         `/api/v2/product/${barcode}.json?fields=product_name,brands`,
         {
           baseURL,
-          headers: { "User-Agent": userAgent },
+          // A phone's HTTP cache would keep the barcode after its history is cleared.
+          headers: userAgent ? { "User-Agent": userAgent, "Cache-Control": "no-store" } : {},
           // An unknown product is a 404 with a JSON body.
           validateStatus: (status) => status === 200 || status === 404,
         },

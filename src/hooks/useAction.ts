@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { explain } from "@/utils/errors";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface ActionState<Outcome> {
   isRunning: boolean;
@@ -18,6 +19,7 @@ export function useAction<Input = void, Outcome = void>(
 ): Action<Input, Outcome> {
   const [state, setState] = useState<ActionState<Outcome>>({ isRunning: false });
   const isRunning = useRef(false);
+  useAnnouncement(state.error);
 
   function run(input: Input): void {
     if (isRunning.current) return;

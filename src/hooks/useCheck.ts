@@ -6,6 +6,7 @@ import { useSettings } from "@/context/SettingsContext";
 import { vibrateFor } from "@/lib/haptics";
 import type { CheckResult, Code } from "@/types/history";
 import { explain } from "@/utils/errors";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface Checker {
   check: (code: Code) => void;
@@ -20,6 +21,7 @@ export function useCheck(method: CheckMethod): Checker {
   const [failure, setFailure] = useState<{ message: string; code: Code }>();
   // Stays set after a success, as the screen can still be tapped while it leaves.
   const hasStarted = useRef(false);
+  useAnnouncement(failure?.message);
 
   function show({ id, verdict }: CheckResult): void {
     if (!navigation.isFocused()) return;

@@ -48,8 +48,8 @@ export function useCodeReader(squareOnly: boolean, onAccept: (code: Code) => voi
     const reading = readScan(type, raw ?? data, trustedToday(new Date(), catalogue.knownDate()));
     if (reading.ok) gate.current?.offer(reading);
     else if (reading.error === "not_gs1")
-      setCodeHint("That is not a product code. Look for the barcode");
-    else if (isSquare(type)) setCodeHint("That square code is not valid. Try the barcode");
+      setCodeHint("That is not a product code. Look for the barcode.");
+    else if (isSquare(type)) setCodeHint("That square code is not valid. Try the barcode.");
   }
 
   return { read, hint: codeHint ?? (isSlow ? "Hold steady, or type the number" : undefined) };

@@ -11,11 +11,11 @@ export function useProducts({ market, category, search }: ProductFilter): PagedR
     (range: Range): Promise<Page<Product>> => browse({ market, category, search }, range),
     [browse, market, category, search],
   );
-  return usePagedRows(loadPage, catalogue.status.subscribe);
+  return usePagedRows(loadPage, catalogue.subscribe);
 }
 
 export function useListing(barcode: string): Query<Listing> {
   const { catalogue } = useServices();
   const load = useCallback(() => catalogue.find(barcode), [catalogue, barcode]);
-  return useLiveQuery(load, catalogue.status.subscribe);
+  return useLiveQuery(load, catalogue.subscribe);
 }

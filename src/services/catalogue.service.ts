@@ -4,7 +4,7 @@ import { findListing, readVersion } from "@/db/catalogue.store";
 import type { Database } from "@/db/database";
 import type { Listing } from "@/types/list";
 import { KnownError } from "@/utils/errors";
-import { createObservable, type Observable } from "@/utils/observable";
+import { createObservable, type Observable, type Subscribe } from "@/utils/observable";
 import { discardStaged, installWhole } from "./catalogue-installer";
 
 export interface BundledCatalogue {
@@ -23,6 +23,8 @@ type Install = (stored: CatalogueVersion | undefined) => Promise<void>;
 
 export interface CatalogueService {
   status: Observable<CatalogueStatus>;
+  /** Calls back when a catalogue is stored. Not on a failure, or readers would retry for ever. */
+  subscribe: Subscribe;
   /** Resolves once a whole catalogue is stored. After a failure, the next call tries again. */
   ready(): Promise<void>;
   find(barcode: string): Promise<Listing>;
@@ -84,6 +86,7 @@ export function createCatalogueService(
     status,
     ready,
     upgradeTo,
+    subscribe: (listener) => status.subscribe(() => status.get().stored && listener()),
     knownDate: () => (status.get().stored ?? bundled.version).updatedAt,
     async find(barcode) {
       await ready();

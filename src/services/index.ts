@@ -46,7 +46,7 @@ export function createServices(adapters: Adapters): Services {
 
   // Entries are shown with what today's catalogue holds against them, so they change with it.
   const historyChanged = createSignal();
-  catalogue.status.subscribe(historyChanged.emit);
+  catalogue.subscribe(historyChanged.emit);
   const history = createHistoryService(database, historyChanged);
   const reference = createReferenceService({ ...adapters, database, historyChanged });
 

@@ -13,9 +13,12 @@ export default function HomeRoute(): ReactNode {
     <TabScreen>
       <ScrollBody>
         <HomeHeader />
-        <Heading size="title">{"Check it before\nyou buy it."}</Heading>
-        <ScanCard />
         <WithdrawalAlerts />
+        <Heading size="title" className="pb-1">
+          {"Check it before\nyou buy it."}
+        </Heading>
+        <ScanCard />
+
         <OutOfDateNote />
         <CatalogueStatusLine />
         <RecentChecks />

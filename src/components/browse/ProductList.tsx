@@ -35,7 +35,7 @@ export function ProductList(): ReactNode {
   }
 
   const header = (
-    <View className="gap-2.5 pb-3">
+    <View className="gap-2.5 pb-3 pt-1">
       <View className="px-5.5">
         <TabHeader title="Browse">
           <CountrySelector />

@@ -5,9 +5,9 @@ import type { CatalogueUpdate } from "@/hooks/useCatalogue";
 import { Button } from "../ui/Button";
 
 export function UpdateButton({ isRunning, hasFailed, message, start }: CatalogueUpdate): ReactNode {
-  useAnnouncement(isRunning ? undefined : message);
+  useAnnouncement(isRunning || hasFailed ? undefined : message);
   return (
-    <View className="gap-2.5">
+    <View className="gap-2.5 pt-1">
       <Button
         label="Update now"
         icon="refresh"

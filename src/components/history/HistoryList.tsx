@@ -33,7 +33,7 @@ export function HistoryList(): ReactNode {
   }
 
   const header = (
-    <View className="gap-2.5 pb-2.5">
+    <View className="gap-2.5 pb-2.5 pt-1">
       <View className="px-5.5">
         <TabHeader title="History">
           {hasChecks && <ClearHistoryButton onCleared={showAll} />}

@@ -19,12 +19,15 @@ export function HistoryRow({ result, isBrief, ...props }: Props): ReactNode {
   const today = useToday();
   const look = VERDICT_LOOKS[result.verdict];
   const { barcode, pack } = result;
+  const isWithdrawnSince = result.laterCauses.length > 0;
+  // The eye takes the tile first, so it must not stay green after a recall.
+  const tile = isWithdrawnSince ? VERDICT_LOOKS.warning : look;
   return (
     <ListRow
       testID="history-row"
       title={productName(result.product)}
-      icon={look.icon}
-      tile={look}
+      icon={tile.icon}
+      tile={tile}
       caption={
         <>
           <Text className={`type-label ${look.ink}`}>{look.word}</Text>
@@ -32,7 +35,7 @@ export function HistoryRow({ result, isBrief, ...props }: Props): ReactNode {
           {!isBrief && `\n${barcode}${pack.batch ? ` · Batch ${pack.batch}` : ""}`}
         </>
       }
-      mark={result.laterCauses.length > 0 ? WITHDRAWN_SINCE : undefined}
+      mark={isWithdrawnSince ? WITHDRAWN_SINCE : undefined}
       onPress={() => openResult(result)}
       {...props}
     />

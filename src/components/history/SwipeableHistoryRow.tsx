@@ -1,28 +1,14 @@
 import { useRef, type ReactNode } from "react";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useDeleteCheck } from "@/hooks/useHistory";
 import { useOpenResult } from "@/hooks/useResult";
 import type { CheckResult } from "@/types/history";
-import { Icon } from "../ui/Icon";
 import { Note } from "../ui/Note";
+import { DELETE_DISTANCE, DeleteBackdrop } from "./DeleteBackdrop";
 import { HistoryRow } from "./HistoryRow";
 
-// Far enough that a crooked scroll deletes nothing.
-const DELETE_DISTANCE = 110;
 const SCREEN_READER_ACTIONS = [{ name: "delete", label: "Delete" }];
-
-function renderDeleteBackdrop(): ReactNode {
-  return (
-    <View
-      aria-hidden
-      className="m-0.5 flex-1 flex-row items-center justify-end gap-2 rounded-card bg-danger px-5"
-    >
-      <Icon name="trash-outline" color="onDanger" />
-      <Text className="type-button text-onDanger">Delete</Text>
-    </View>
-  );
-}
 
 export function SwipeableHistoryRow({ result }: { result: CheckResult }): ReactNode {
   const deletion = useDeleteCheck();
@@ -35,7 +21,7 @@ export function SwipeableHistoryRow({ result }: { result: CheckResult }): ReactN
         // A failed delete starts the row afresh, back in its place.
         key={deletion.error}
         rightThreshold={DELETE_DISTANCE}
-        renderRightActions={renderDeleteBackdrop}
+        renderRightActions={(_progress, offset) => <DeleteBackdrop offset={offset} />}
         containerStyle={{ overflow: "visible" }}
         onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
         onSwipeableClose={() => (isSwiping.current = false)}

@@ -3,8 +3,8 @@ import { Image, Text, View } from "react-native";
 import darkLogo from "@/assets/images/logo-dark.png";
 import lightLogo from "@/assets/images/logo-light.png";
 import { useTheme } from "@/context/ThemeContext";
+import { CAPPED_SCALE } from "@/theme/text-scale";
 import { CountrySelector } from "../country/CountrySelector";
-import { HEADLINE_MAX_SCALE } from "../ui/Heading";
 
 const LOGO_SIZE = { width: 34, height: 34 };
 
@@ -19,7 +19,7 @@ export function HomeHeader(): ReactNode {
           fadeDuration={0}
           aria-hidden
         />
-        <Text maxFontSizeMultiplier={HEADLINE_MAX_SCALE} className="type-lead text-heading">
+        <Text maxFontSizeMultiplier={CAPPED_SCALE} className="type-lead text-heading">
           Hakika
         </Text>
       </View>

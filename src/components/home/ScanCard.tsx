@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Text, View } from "react-native";
+import { CAPPED_SCALE } from "@/theme/text-scale";
 import { Button } from "../ui/Button";
 import { RAISED } from "../ui/Card";
-import { HEADLINE_MAX_SCALE } from "../ui/Heading";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
@@ -19,7 +19,7 @@ export function ScanCard(): ReactNode {
           <Icon name="barcode-outline" size={36} />
         </View>
         <View className="min-w-35 flex-1">
-          <Text maxFontSizeMultiplier={HEADLINE_MAX_SCALE} className="type-lead text-onPrimary">
+          <Text maxFontSizeMultiplier={CAPPED_SCALE} className="type-lead text-onPrimary">
             Scan barcode
           </Text>
           <Text className="type-body text-onPrimary">Works without internet</Text>

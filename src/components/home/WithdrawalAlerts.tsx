@@ -24,7 +24,7 @@ export function WithdrawalAlerts(): ReactNode {
           title={WITHDRAWN_SINCE}
           text={`${result.product?.name ?? `Barcode ${result.barcode}`}, checked ${formatDate(result.scannedAt)}.`}
         >
-          <Text className="type-caption text-warningInk">
+          <Text className="type-caption pl-8 text-warningInk">
             {result.laterCauses.map(describeCause).join("\n")}
           </Text>
           <View className="-my-2 flex-row flex-wrap justify-end gap-x-6">

@@ -9,8 +9,8 @@ import { Note } from "../ui/Note";
 
 // On a shorter screen the picture would push Check behind the keyboard.
 const ROOM_FOR_PICTURE = 760;
-// Thirteen digits must stay in view together.
-const DIGITS_MAX_SCALE = 1.1;
+// The digits are large already, and all thirteen must stay in view together.
+const DIGITS_MAX_SCALE = 1;
 
 export function BarcodeForm(): ReactNode {
   const { text, isValid, error, hint, failure, change, finishTyping, submit } = useManualEntry();

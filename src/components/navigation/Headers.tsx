@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Text, View } from "react-native";
-import { Heading, HEADLINE_MAX_SCALE } from "../ui/Heading";
+import { CAPPED_SCALE } from "@/theme/text-scale";
+import { Heading } from "../ui/Heading";
 import { RoundButton } from "../ui/RoundButton";
 import { goBack } from "./go-back";
 
@@ -10,7 +11,7 @@ interface Props extends PropsWithChildren {
 
 export function TabHeader({ title, children }: Props): ReactNode {
   return (
-    <View className="min-h-18 flex-row flex-wrap items-center justify-between gap-x-3 pb-1 pt-5">
+    <View className="min-h-18 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1.5 pb-2 pt-4">
       <Heading size="title">{title}</Heading>
       {children}
     </View>
@@ -34,7 +35,7 @@ export function SubHeader({
       <View className={`shrink ${isOverCamera ? "rounded-card bg-cameraPanel px-4 py-2.5" : ""}`}>
         <Text
           role="heading"
-          maxFontSizeMultiplier={HEADLINE_MAX_SCALE}
+          maxFontSizeMultiplier={CAPPED_SCALE}
           className={`type-bar text-center ${isOverCamera ? "text-onCamera" : "text-heading"}`}
         >
           {title}

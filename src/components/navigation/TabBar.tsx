@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { Text, View } from "react-native";
 import type { IconName } from "@/theme/fonts";
+import { CAPPED_SCALE } from "@/theme/text-scale";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
@@ -11,9 +12,6 @@ const TABS: { route: string; label: string; icon: IconName; activeIcon: IconName
   { route: "browse", label: "Browse", icon: "grid-outline", activeIcon: "grid" },
   { route: "settings", label: "Settings", icon: "settings-outline", activeIcon: "settings" },
 ];
-
-// Four labels share one line, as in the platforms' own bars.
-const LABEL_MAX_SCALE = 1.4;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
@@ -40,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 size={24}
               />
               <Text
-                maxFontSizeMultiplier={LABEL_MAX_SCALE}
+                maxFontSizeMultiplier={CAPPED_SCALE}
                 className={`type-tab ${isActive ? "text-primary" : "text-muted"}`}
               >
                 {label}

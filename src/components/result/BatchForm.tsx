@@ -19,7 +19,7 @@ export function BatchForm({ code }: { code: Code }): ReactNode {
         autoCapitalize="characters"
         className="type-field"
       />
-      <Button label="Check batch" icon="search-outline" onPress={submit} />
+      <Button label="Check batch" icon="search-outline" variant="outline" onPress={submit} />
     </Card>
   );
 }

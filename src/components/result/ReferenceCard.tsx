@@ -9,7 +9,7 @@ export function ReferenceCard({ name, brand }: Reference): ReactNode {
   const link = useOpenLink();
   return (
     <>
-      <View className="gap-0.5 rounded-card bg-tint px-5 pb-1.5 pt-4">
+      <View className="gap-0.5 rounded-card bg-tint px-5 pb-3 pt-4">
         <Text className="type-label text-muted">Reference info, not verification</Text>
         {name ? <Text className="type-section text-heading">{name}</Text> : null}
         {brand ? <Text className="type-body text-text">{brand}</Text> : null}

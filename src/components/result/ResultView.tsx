@@ -21,6 +21,7 @@ import { ReferenceCard } from "./ReferenceCard";
 import { RegulatorContact } from "./RegulatorContact";
 import { ResultActions } from "./ResultActions";
 import { VerdictBanner } from "./VerdictBanner";
+import { WithdrawnSince } from "./WithdrawnSince";
 
 const scanSquareCode = (): void =>
   router.navigate({ pathname: "/scanner", params: { codes: "square" } });
@@ -53,12 +54,7 @@ export function ResultView({ result }: { result: CheckResult }): ReactNode {
     <FullScreen>
       <SubHeader title="Result">{result.isSaved && <DeleteCheckButton id={result.id} />}</SubHeader>
       <ScrollBody>
-        <Note
-          tone="danger"
-          icon="notifications"
-          title={wording.WITHDRAWN_SINCE}
-          text={laterCauses.map(wording.describeCause).join("\n")}
-        />
+        {isWithdrawnSince && <WithdrawnSince {...result} />}
         <VerdictBanner verdict={verdict} facts={result} />
         {notices && <BatchNotices {...notices} />}
         {(asksForBatch || mayConcernPack) && <BatchForm code={result} />}

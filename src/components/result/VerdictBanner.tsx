@@ -24,6 +24,12 @@ export function VerdictBanner({ verdict, facts }: { verdict: Verdict; facts: Fac
             {word}
           </Text>
         </View>
+        {/* With large text, the alert itself may lie below the fold. */}
+        {verdict === "verified" && Boolean(facts.product?.batchNotices?.length) && (
+          <View className="self-start rounded-tile bg-warningFill px-3 py-1.5">
+            <Text className="type-label text-warningInk">Batch alert below</Text>
+          </View>
+        )}
         {explainVerdict(verdict, facts).map((sentence) => (
           <Text key={sentence} className={`type-body ${onSolid}`}>
             {sentence}

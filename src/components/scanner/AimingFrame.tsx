@@ -1,15 +1,7 @@
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from "react-native-reanimated";
+import { ScanLine } from "./ScanLine";
 
-const SWEEP = 60;
-const SWEEP_MS = 1600;
 const CORNERS = [
   "left-0 top-0 rounded-tl-card border-l-4 border-t-4",
   "right-0 top-0 rounded-tr-card border-r-4 border-t-4",
@@ -17,29 +9,15 @@ const CORNERS = [
   "bottom-0 right-0 rounded-br-card border-b-4 border-r-4",
 ];
 
-// A border wider than any screen dims all but a rounded window.
+// A border wider than any screen dims all but a rounded window. Its view must clip, or iOS would
+// draw it as one huge bitmap.
 const DIMMER_WIDTH = 900;
 const DIMMER = { inset: -DIMMER_WIDTH, borderWidth: DIMMER_WIDTH, borderRadius: DIMMER_WIDTH + 22 };
-
-function ScanLine(): ReactNode {
-  const isStill = useReducedMotion();
-  const offset = useSharedValue(isStill ? 0 : -SWEEP);
-  const sweeping = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => {
-    if (!isStill) offset.set(withRepeat(withTiming(SWEEP, { duration: SWEEP_MS }), -1, true));
-  }, [isStill, offset]);
-
-  return (
-    <Animated.View style={sweeping}>
-      <View className="mx-9 h-0.5 rounded-pill bg-scanLine" />
-    </Animated.View>
-  );
-}
 
 export function AimingFrame({ isSquare }: { isSquare: boolean }): ReactNode {
   return (
     <View aria-hidden className={`justify-center ${isSquare ? "size-50" : "h-50 w-4/5"}`}>
-      <View className="absolute border-scrim" style={DIMMER} />
+      <View className="absolute overflow-hidden border-scrim" style={DIMMER} />
       {CORNERS.map((corner) => (
         <View key={corner} className={`absolute size-11 border-onCamera ${corner}`} />
       ))}

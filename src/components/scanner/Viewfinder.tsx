@@ -6,6 +6,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCodeReader } from "@/hooks/useCodeReader";
+import { CAPPED_SCALE } from "@/theme/text-scale";
 import type { Code } from "@/types/history";
 import { SubHeader } from "../navigation/Headers";
 import { BarButton, ButtonBar } from "../ui/ButtonBar";
@@ -52,12 +53,15 @@ export function Viewfinder({ squareOnly, onCode, onFailure, onTypeInstead }: Pro
       <SubHeader title={squareOnly ? "Scan square code" : "Scan barcode"} isModal isOverCamera />
       <View className="flex-1 items-center justify-end px-5.5 pb-3">
         <View role="status" className="rounded-card bg-cameraPanel px-4.5 py-3">
-          <Text className="type-body text-center text-onCamera">
+          <Text
+            maxFontSizeMultiplier={CAPPED_SCALE}
+            className="type-hint text-center text-onCamera"
+          >
             {hint ?? `Point at the ${squareOnly ? "square code" : "barcode"}`}
           </Text>
         </View>
       </View>
-      <ButtonBar>
+      <ButtonBar isOverCamera>
         <BarButton
           label="Torch"
           icon={isTorchOn ? "flashlight" : "flashlight-outline"}

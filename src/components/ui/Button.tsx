@@ -3,6 +3,7 @@ import { ActivityIndicator, Text, type PressableProps } from "react-native";
 import { useTheme } from "@/context/ThemeContext";
 import type { ColorName } from "@/theme/colors";
 import type { IconName } from "@/theme/fonts";
+import { CAPPED_SCALE } from "@/theme/text-scale";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -24,6 +25,8 @@ interface Props extends Omit<PressableProps, "onPress"> {
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
   isBusy?: boolean;
+  /** A pinned label grows less with large text, to leave room for what scrolls. */
+  isPinned?: boolean;
 }
 
 export function Button({
@@ -32,6 +35,7 @@ export function Button({
   icon,
   variant = "primary",
   isBusy,
+  isPinned,
   className = "",
   ...props
 }: Props): ReactNode {
@@ -50,7 +54,11 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <Text className="type-button shrink text-center" style={{ color: colors[ink] }}>
+      <Text
+        maxFontSizeMultiplier={isPinned ? CAPPED_SCALE : undefined}
+        className={`shrink text-center ${isPinned ? "type-action" : "type-button"}`}
+        style={{ color: colors[ink] }}
+      >
         {label}
       </Text>
     </Touchable>

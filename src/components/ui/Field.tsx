@@ -23,7 +23,7 @@ export function Field({ label, hint, error, className = "", ...props }: Props): 
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="done"
-        className={`min-h-15 rounded-control border-2 px-3 text-heading outline-none ${error ? "border-danger" : "border-outline focus:border-primary"} ${className}`}
+        className={`min-h-15 rounded-control border-2 pl-2.5 pr-2.5 text-heading outline-none ${error ? "border-danger" : "border-outline focus:border-primary"} ${className}`}
         {...props}
       />
       {error ? (

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
+import { CAPPED_SCALE } from "@/theme/text-scale";
 
 const SIZES = {
   title: "type-title text-heading",
@@ -7,9 +8,6 @@ const SIZES = {
   section: "type-section text-heading",
   eyebrow: "type-eyebrow text-muted",
 };
-
-/** Headlines are large already, and one word of them must still fit a small phone. */
-export const HEADLINE_MAX_SCALE = 1.4;
 
 export function Heading({
   size,
@@ -21,7 +19,7 @@ export function Heading({
     <Text
       role="heading"
       aria-level={size === "title" ? 1 : 2}
-      maxFontSizeMultiplier={isHeadline ? HEADLINE_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={isHeadline ? CAPPED_SCALE : undefined}
       className={`${SIZES[size]} ${className}`}
       {...props}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, FlatList, View, type ListRenderItem } from "react-native";
+import { ActivityIndicator, FlatList, Platform, View, type ListRenderItem } from "react-native";
 import { useTheme } from "@/context/ThemeContext";
 import type { PagedRows } from "@/hooks/usePagedRows";
 import { FailurePlacard } from "./Placard";
@@ -34,6 +34,8 @@ export function PagedList<Item>({ rows, header, empty, keyOf, renderRow }: Props
       maxToRenderPerBatch={6}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
+      // A browser would blur the search box whenever typing shortens the list.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerClassName="grow pb-2"
     />
   );

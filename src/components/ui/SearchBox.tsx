@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { TextInput, View } from "react-native";
 import { useTheme } from "@/context/ThemeContext";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { RAISED } from "./Card";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const MAX_LENGTH = 200;
+const ROOM_FOR_LABEL = 300;
 
 interface Props {
   label: string;
@@ -15,6 +17,7 @@ interface Props {
 
 export function SearchBox({ label, value, onChange }: Props): ReactNode {
   const { colors } = useTheme();
+  const hasRoom = useTextWidth() >= ROOM_FOR_LABEL;
   return (
     <View className={`mx-5.5 justify-center rounded-control ${RAISED}`}>
       <View className="absolute left-4">
@@ -22,7 +25,7 @@ export function SearchBox({ label, value, onChange }: Props): ReactNode {
       </View>
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={hasRoom ? label : "Search"}
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
@@ -31,7 +34,7 @@ export function SearchBox({ label, value, onChange }: Props): ReactNode {
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="search"
-        className={`type-field relative min-h-13 rounded-control pl-12 text-text ${value ? "pr-12" : "pr-2"}`}
+        className={`type-field relative min-h-13 rounded-control pl-12 text-text web:text-ellipsis web:outline-primary ${value ? "pr-12" : "pr-2"}`}
       />
       {value ? (
         <Touchable

@@ -1,7 +1,8 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { Animated, Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { Animated, Modal, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Heading } from "./Heading";
+import { RoundButton } from "./RoundButton";
 
 const RISE = 60;
 
@@ -32,19 +33,23 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
-        <Pressable
-          role="button"
-          aria-label="Close"
-          onPress={onClose}
-          className="min-h-24 grow outline-none"
+        <View
+          className="min-h-24 grow"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
         />
         <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
           <View
-            className="w-full max-w-120 shrink self-center rounded-t-hero bg-canvas"
+            className="w-full max-w-120 shrink self-center rounded-t-hero border border-b-0 border-cardEdge bg-canvas"
             style={{ paddingBottom: bottom }}
           >
             <ScrollView contentContainerClassName="gap-3.5 p-5.5">
-              <Heading size="lead">{title}</Heading>
+              <View className="flex-row items-center gap-3">
+                <Heading size="lead" className="flex-1">
+                  {title}
+                </Heading>
+                <RoundButton label="Close" icon="close" onPress={onClose} />
+              </View>
               {children}
             </ScrollView>
           </View>

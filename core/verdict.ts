@@ -74,3 +74,7 @@ export function causesSince(check: Facts, current: Product): LaterCause[] {
   }
   return causes;
 }
+
+export function isCertain({ kind }: LaterCause): boolean {
+  return kind !== "possible_batch";
+}

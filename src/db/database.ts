@@ -30,7 +30,12 @@ async function inTransaction<Result>(
 
 async function prepare(sql: Sql): Promise<void> {
   await sql.execAsync(
-    "PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA secure_delete = ON",
+    `
+    PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = NORMAL;
+    PRAGMA secure_delete = ON;
+    PRAGMA temp_store = MEMORY;
+  `,
   );
   const stored = await sql.getFirstAsync<{ user_version: number }>("PRAGMA user_version", []);
   const applied = stored?.user_version ?? 0;
@@ -61,4 +66,9 @@ export function createDatabase(open: () => Promise<Sql>): Database {
     });
 
   return { run, transact: (work) => run((sql) => inTransaction(sql, work)) };
+}
+
+/** The write-ahead log holds old copies of pages until it is emptied. */
+export function emptyLog(sql: Sql): Promise<void> {
+  return sql.execAsync("PRAGMA wal_checkpoint(TRUNCATE)");
 }

@@ -7,7 +7,7 @@ import type { Range } from "@/types/list";
 import type { Sql, SqlValue } from "@/types/sql";
 import { productName } from "@/utils/product-details";
 import { FACET, parseProduct } from "./product-row";
-import { fold, searchTerms } from "./search-text";
+import { fold, splitWords } from "./search-text";
 
 const MAX_ENTRIES = 1000;
 
@@ -73,7 +73,7 @@ export function listEntries(
   range: Range,
 ): Promise<StoredEntry[]> {
   const asBarcode = readTypedBarcode(search);
-  const terms = searchTerms(search);
+  const terms = splitWords(search);
   const hasEveryTerm = terms
     .map(() => "(instr(search_text, ?) OR instr(search_text, ?))")
     .join(" AND ");
@@ -166,8 +166,21 @@ export async function setDismissedAlerts(sql: Sql, id: string, alerts: string[])
   ]);
 }
 
-/** Deletes one entry, or all. The write-ahead log is emptied too, as it holds old copies. */
+/**
+ * Deletes one entry, or all. `secure_delete` misses the copies that a row leaves behind when it
+ * moves between pages, so what remains is written afresh.
+ */
 export async function eraseEntries(sql: Sql, id?: string): Promise<void> {
   await sql.runAsync("DELETE FROM history WHERE id = coalesce(?, id)", [id ?? null]);
-  await sql.execAsync("PRAGMA wal_checkpoint(TRUNCATE)");
+  await sql.execAsync(`
+    CREATE TEMP TABLE kept_entries AS SELECT * FROM history;
+    CREATE TEMP TABLE kept_lookups AS SELECT * FROM reference_lookups;
+    DELETE FROM reference_lookups;
+    DELETE FROM history;
+    REINDEX history;
+    INSERT INTO history SELECT * FROM kept_entries;
+    INSERT INTO reference_lookups SELECT * FROM kept_lookups;
+    DROP TABLE kept_entries;
+    DROP TABLE kept_lookups;
+  `);
 }

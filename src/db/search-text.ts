@@ -27,10 +27,12 @@ export function fold(text: string): string {
     .replace(/[^ -~]/g, (character) => PLAIN_FORMS[character] ?? character);
 }
 
-const splitWords = (text: string): string[] => fold(text).match(/\S+/g) ?? [];
+export const splitWords = (text: string): string[] => fold(text).match(/\S+/g) ?? [];
 
+/** "700ml" and "coca-cola" are two terms each, so that they also find the spaced spellings. */
 export function searchTerms(query: string): string[] {
-  return splitWords(query).map((term) => term.slice(0, MAX_WORD_LENGTH));
+  const spaced = query.replace(/(\d(?=[a-z]))|\b-\b/gi, "$1 ");
+  return splitWords(spaced).map((term) => term.slice(0, MAX_WORD_LENGTH));
 }
 
 /** Every place where a term may start, sorted: "Coca-Cola" also answers to "cola" and "cocacola". */

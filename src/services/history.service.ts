@@ -1,5 +1,5 @@
-import { causesSince, noticeKey, type LaterCause } from "@hakika/core/verdict";
-import type { Database } from "@/db/database";
+import { causesSince, isCertain, noticeKey, type LaterCause } from "@hakika/core/verdict";
+import { emptyLog, type Database } from "@/db/database";
 import * as store from "@/db/history.store";
 import type { CheckResult, HistoryFilter, ScanEntry } from "@/types/history";
 import type { Page, Range } from "@/types/list";
@@ -16,7 +16,7 @@ export interface HistoryService {
   /** Keeps one result at hand, so that its screen has it in the first frame. */
   hold(result: CheckResult): void;
   held(id: string): CheckResult | undefined;
-  /** The newest check of each product that was withdrawn since, unless it was dismissed. */
+  /** One check, the gravest and newest, of each product withdrawn since and not yet dismissed. */
   alerts(): Promise<CheckResult[]>;
   dismissAlerts(barcode: string): Promise<void>;
   remove(id: string): Promise<void>;
@@ -28,7 +28,7 @@ function toResult({ entry, flagged }: store.StoredEntry): CheckResult {
 }
 
 const alertKey = (cause: LaterCause): string =>
-  cause.kind === "withdrawn" ? cause.kind : noticeKey(cause.notice);
+  cause.kind === "withdrawn" ? cause.reason : noticeKey(cause.notice);
 
 export function createHistoryService(database: Database, changed: Signal): HistoryService {
   let atHand: CheckResult | undefined;
@@ -45,9 +45,10 @@ export function createHistoryService(database: Database, changed: Signal): Histo
   }
 
   async function erase(id?: string): Promise<void> {
-    await database.run((sql) => store.eraseEntries(sql, id));
+    await database.transact((sql) => store.eraseEntries(sql, id));
     atHand = undefined;
     changed.emit();
+    await database.run(emptyLog);
   }
 
   return {
@@ -79,15 +80,17 @@ export function createHistoryService(database: Database, changed: Signal): Histo
     },
 
     async alerts() {
-      const newest = new Map<string, CheckResult>();
+      const chosen = new Map<string, CheckResult>();
       for (const stored of await database.run(store.listChangedEntries)) {
         const result = toResult(stored);
         const isNews = result.laterCauses.some(
           (cause) => !stored.dismissedAlerts.includes(alertKey(cause)),
         );
-        if (isNews && !newest.has(result.barcode)) newest.set(result.barcode, result);
+        const newer = chosen.get(result.barcode);
+        const isGraver = result.laterCauses.some(isCertain) && !newer?.laterCauses.some(isCertain);
+        if (isNews && (!newer || isGraver)) chosen.set(result.barcode, result);
       }
-      return [...newest.values()];
+      return [...chosen.values()];
     },
 
     async dismissAlerts(barcode) {

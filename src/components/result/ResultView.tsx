@@ -1,3 +1,4 @@
+import { isCertain } from "@hakika/core/verdict";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Text } from "react-native";
@@ -32,7 +33,7 @@ export function ResultView({ result }: { result: CheckResult }): ReactNode {
   const isWithdrawnSince = laterCauses.length > 0;
   // A typed batch that matched nothing may hold a typo, so the field stays.
   const asksForBatch = notices && (notices.standing === "unknown" || result.method === "manual");
-  const mayConcernPack = laterCauses.some(({ kind }) => kind === "possible_batch");
+  const mayConcernPack = !laterCauses.every(isCertain);
   const regulators =
     verdict === "verified" && !isWithdrawnSince
       ? []

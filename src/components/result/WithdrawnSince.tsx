@@ -1,3 +1,4 @@
+import { isCertain } from "@hakika/core/verdict";
 import type { ReactNode } from "react";
 import { Text } from "react-native";
 import type { CheckResult } from "@/types/history";
@@ -5,7 +6,6 @@ import { adviceOnWarning, describeCause, WITHDRAWN_SINCE } from "@/utils/verdict
 import { Note } from "../ui/Note";
 
 export function WithdrawnSince({ laterCauses, product }: CheckResult): ReactNode {
-  const isCertain = laterCauses.some(({ kind }) => kind !== "possible_batch");
   return (
     <Note
       tone="danger"
@@ -13,7 +13,7 @@ export function WithdrawnSince({ laterCauses, product }: CheckResult): ReactNode
       title={WITHDRAWN_SINCE}
       text={laterCauses.map(describeCause).join("\n")}
     >
-      {isCertain && (
+      {laterCauses.some(isCertain) && (
         <Text className="type-strong pl-8 text-warningInk">{adviceOnWarning(product)}</Text>
       )}
     </Note>

@@ -18,12 +18,15 @@
   --size-section: 18px;
   --size-bar: 18px;
   --size-button: 16px;
+  --size-action: 16px;
   --size-strong: 15px;
   --size-body: 15px;
+  --size-hint: 15px;
   --size-label: 13px;
   --size-caption: 13px;
   --size-eyebrow: 12px;
   --size-tab: 12px;
+  --size-digits: 21px;
 }
 
 /* The values live in theme/colors.ts and arrive as variables, so a forced theme works everywhere. */
@@ -72,70 +75,83 @@
   box-shadow: 0 3px 10px #0b1c5a0f;
 }
 
+/* Each line height is a variable's fallback, since react-native-css drops one written plainly. */
 @utility type-verdict {
   font-family: PlusJakartaSans_800ExtraBold, sans-serif;
   font-size: var(--size-verdict);
-  line-height: 1.2;
+  line-height: var(--leading, 1.2);
 }
 
 @utility type-title {
   font-family: PlusJakartaSans_800ExtraBold, sans-serif;
   font-size: var(--size-title);
-  line-height: 1.2;
+  line-height: var(--leading, 1.2);
 }
 
 @utility type-lead {
   font-family: PlusJakartaSans_800ExtraBold, sans-serif;
   font-size: var(--size-lead);
-  line-height: 1.25;
+  line-height: var(--leading, 1.25);
 }
 
 @utility type-section {
   font-family: PlusJakartaSans_800ExtraBold, sans-serif;
   font-size: var(--size-section);
-  line-height: 1.3;
+  line-height: var(--leading, 1.3);
 }
 
 @utility type-bar {
   font-family: PlusJakartaSans_800ExtraBold, sans-serif;
   font-size: var(--size-bar);
-  line-height: 1.3;
+  line-height: var(--leading, 1.3);
 }
 
 @utility type-button {
   font-family: PlusJakartaSans_700Bold, sans-serif;
   font-size: var(--size-button);
-  line-height: 1.3;
+  line-height: var(--leading, 1.3);
+}
+
+@utility type-action {
+  font-family: PlusJakartaSans_700Bold, sans-serif;
+  font-size: var(--size-action);
+  line-height: var(--leading, 1.3);
 }
 
 @utility type-strong {
   font-family: PlusJakartaSans_700Bold, sans-serif;
   font-size: var(--size-strong);
-  line-height: 1.4;
+  line-height: var(--leading, 1.4);
 }
 
 @utility type-body {
   font-family: PlusJakartaSans_500Medium, sans-serif;
   font-size: var(--size-body);
-  line-height: 1.4;
+  line-height: var(--leading, 1.4);
+}
+
+@utility type-hint {
+  font-family: PlusJakartaSans_500Medium, sans-serif;
+  font-size: var(--size-hint);
+  line-height: var(--leading, 1.4);
 }
 
 @utility type-label {
   font-family: PlusJakartaSans_700Bold, sans-serif;
   font-size: var(--size-label);
-  line-height: 1.4;
+  line-height: var(--leading, 1.4);
 }
 
 @utility type-caption {
   font-family: PlusJakartaSans_500Medium, sans-serif;
   font-size: var(--size-caption);
-  line-height: 1.4;
+  line-height: var(--leading, 1.4);
 }
 
 @utility type-eyebrow {
   font-family: PlusJakartaSans_800ExtraBold, sans-serif;
   font-size: var(--size-eyebrow);
-  line-height: 1.4;
+  line-height: var(--leading, 1.4);
   letter-spacing: 1.6px;
   text-transform: uppercase;
 }
@@ -143,7 +159,7 @@
 @utility type-tab {
   font-family: PlusJakartaSans_800ExtraBold, sans-serif;
   font-size: var(--size-tab);
-  line-height: 1.3;
+  line-height: var(--leading, 1.3);
 }
 
 /* Fields set no line height, which would push their text off centre on iOS. */
@@ -154,6 +170,6 @@
 
 @utility type-digits {
   font-family: PlusJakartaSans_800ExtraBold, sans-serif;
-  font-size: 21px;
-  letter-spacing: 2px;
+  font-size: var(--size-digits);
+  letter-spacing: 1px;
 }

@@ -2,6 +2,9 @@ import type { BatchStanding } from "@hakika/core/batch";
 import type { BatchNotice } from "@hakika/core/product";
 import { standingOf, type Facts } from "@hakika/core/verdict";
 import { formatDate } from "./dates";
+import { productName } from "./product-details";
+
+export const BATCH_ALERT_MARK = "Alert on some batches";
 
 export interface NoticeSummary {
   standing: BatchStanding;
@@ -47,7 +50,7 @@ export function summariseNotices(facts: Facts): NoticeSummary | undefined {
     title: `Alert on ${notices.length === 1 ? "batch" : "batches"} ${notices.map(({ batch }) => batch).join(", ")}`,
     lead:
       standing === "unknown"
-        ? "Compare the batch number printed on the pack."
+        ? `Compare the batch number printed on your ${productName(facts.product)}.`
         : `Batch ${facts.pack.batch} is not among those listed.`,
     alerts: groupByAlert(notices),
   };

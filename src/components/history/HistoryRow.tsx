@@ -5,6 +5,7 @@ import { useToday } from "@/hooks/useToday";
 import { VERDICT_LOOKS } from "@/theme/verdicts";
 import type { CheckResult } from "@/types/history";
 import { formatMoment } from "@/utils/dates";
+import { BATCH_ALERT_MARK, summariseNotices } from "@/utils/notice-wording";
 import { productName } from "@/utils/product-details";
 import { WITHDRAWN_SINCE } from "@/utils/verdict-wording";
 import { ListRow } from "../ui/ListRow";
@@ -22,6 +23,7 @@ export function HistoryRow({ result, isBrief, ...props }: Props): ReactNode {
   const isWithdrawnSince = result.laterCauses.length > 0;
   // The eye takes the tile first, so it must not stay green after a recall.
   const tile = isWithdrawnSince ? VERDICT_LOOKS.warning : look;
+  const batchMark = summariseNotices(result)?.standing === "unknown" ? BATCH_ALERT_MARK : undefined;
   return (
     <ListRow
       testID="history-row"
@@ -35,7 +37,7 @@ export function HistoryRow({ result, isBrief, ...props }: Props): ReactNode {
           {!isBrief && `\n${barcode}${pack.batch ? ` · Batch ${pack.batch}` : ""}`}
         </>
       }
-      mark={isWithdrawnSince ? WITHDRAWN_SINCE : undefined}
+      mark={isWithdrawnSince ? WITHDRAWN_SINCE : batchMark}
       onPress={() => openResult(result)}
       {...props}
     />

@@ -10,21 +10,32 @@ import { Touchable } from "../ui/Touchable";
 export function ScanCard(): ReactNode {
   return (
     <View className={`gap-1 rounded-hero p-3 pb-1.5 ${RAISED}`}>
-      <Touchable
-        aria-label="Scan barcode"
-        onPress={() => router.navigate("/scanner")}
-        className="flex-row flex-wrap items-center gap-3.5 rounded-card bg-primary px-4 py-7"
-      >
-        <View className="size-16 items-center justify-center rounded-card bg-onPrimary">
-          <Icon name="barcode-outline" size={36} />
+      <View>
+        {/* Behind the words, so that its name is only "Scan barcode". */}
+        <Touchable
+          aria-label="Scan barcode"
+          onPress={() => router.navigate("/scanner")}
+          className="absolute inset-0 rounded-card bg-primary"
+        />
+        <View
+          className="flex-row flex-wrap items-center gap-3.5 px-4 py-7"
+          style={{ pointerEvents: "none" }}
+        >
+          <View className="size-16 items-center justify-center rounded-card bg-onPrimary">
+            <Icon name="barcode-outline" size={36} />
+          </View>
+          <View className="min-w-35 flex-1">
+            <Text
+              aria-hidden
+              maxFontSizeMultiplier={CAPPED_SCALE}
+              className="type-lead text-onPrimary"
+            >
+              Scan barcode
+            </Text>
+            <Text className="type-body text-onPrimary">Works without internet</Text>
+          </View>
         </View>
-        <View className="min-w-35 flex-1">
-          <Text maxFontSizeMultiplier={CAPPED_SCALE} className="type-lead text-onPrimary">
-            Scan barcode
-          </Text>
-          <Text className="type-body text-onPrimary">Works without internet</Text>
-        </View>
-      </Touchable>
+      </View>
       <Button
         label="Type barcode"
         icon="keypad"

@@ -1,5 +1,5 @@
 import type { CatalogueVersion } from "@hakika/core/catalogue";
-import { useSyncExternalStore } from "react";
+import { useState, useSyncExternalStore } from "react";
 import { useCatalogueStatus } from "@/context/CatalogueContext";
 import { useServices } from "@/context/ServicesContext";
 import { useSettings } from "@/context/SettingsContext";
@@ -52,12 +52,19 @@ export function useCatalogueUpdate(): CatalogueUpdate {
     () => updates.updateNow(),
     () => explainFailedUpdate(catalogue.status.get().stored?.updatedAt),
   );
+  // A later success, even in the background, outdates a failure.
+  const { lastCheckedAt } = useSettings();
+  const [checkedBeforeStart, setCheckedBeforeStart] = useState(lastCheckedAt);
+  const failure = lastCheckedAt === checkedBeforeStart ? error : undefined;
   const progress =
     received > 0 ? `${countOf(received, "change")} received…` : "Checking for changes…";
   return {
     isRunning,
-    hasFailed: Boolean(error),
-    message: isRunning ? progress : (error ?? (outcome && OUTCOMES[outcome])),
-    start: () => run(),
+    hasFailed: Boolean(failure),
+    message: isRunning ? progress : (failure ?? (outcome && OUTCOMES[outcome])),
+    start() {
+      setCheckedBeforeStart(lastCheckedAt);
+      run();
+    },
   };
 }

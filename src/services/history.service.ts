@@ -34,14 +34,21 @@ export function createHistoryService(database: Database, changed: Signal): Histo
   let atHand: CheckResult | undefined;
   const held = (id: string): CheckResult | undefined => (atHand?.id === id ? atHand : undefined);
 
-  function save(entry: ScanEntry): Promise<CheckResult> {
+  async function findRepeat(entry: ScanEntry): Promise<store.StoredEntry | undefined> {
+    if (entry.method !== "camera") return undefined;
     const windowStart = new Date(Date.parse(entry.scannedAt) - REPEAT_WINDOW_MS).toISOString();
-    return database.transact(async (sql) => {
-      const repeated =
-        entry.method === "camera" ? await store.findSameScan(sql, entry, windowStart) : undefined;
-      if (!repeated) await store.addEntry(sql, entry);
-      return toResult(repeated ?? { entry, dismissedAlerts: [] });
-    });
+    return database
+      .run((sql) => store.findSameScan(sql, entry, windowStart))
+      .catch(() => undefined);
+  }
+
+  async function save(result: CheckResult): Promise<void> {
+    try {
+      await database.transact((sql) => store.addEntry(sql, result));
+    } catch {
+      if (held(result.id)) atHand = { ...result, isSaved: false };
+    }
+    changed.emit();
   }
 
   async function erase(id?: string): Promise<void> {
@@ -62,10 +69,11 @@ export function createHistoryService(database: Database, changed: Signal): Histo
     },
 
     async record(entry) {
-      const result = await save(entry).catch(() => ({ ...entry, laterCauses: [], isSaved: false }));
-      atHand = result;
-      changed.emit();
-      return result;
+      const repeat = await findRepeat(entry);
+      atHand = toResult(repeat ?? { entry, dismissedAlerts: [] });
+      // The verdict does not wait for the disk. Any later read queues behind this write.
+      if (!repeat) void save(atHand);
+      return atHand;
     },
 
     async list(filter, range) {
@@ -74,9 +82,8 @@ export function createHistoryService(database: Database, changed: Signal): Histo
     },
 
     async find(id) {
-      if (held(id)?.isSaved === false) return held(id);
       const stored = await database.run((sql) => store.findEntry(sql, id));
-      return stored && toResult(stored);
+      return stored ? toResult(stored) : held(id);
     },
 
     async alerts() {

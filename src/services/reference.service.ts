@@ -58,8 +58,7 @@ export function createReferenceService({
 
   return {
     async attachTo(result) {
-      const isWanted =
-        result.isSaved && !result.product && !result.reference && !restrictedKind(result.barcode);
+      const isWanted = !result.product && !result.reference && !restrictedKind(result.barcode);
       if (!isWanted || underWay.has(result.id)) return;
       underWay.add(result.id);
       await attach(result).catch(() => undefined);

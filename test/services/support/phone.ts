@@ -33,6 +33,14 @@ export function installApp(adapters = {}) {
   const stored = new Map();
   let sqlite;
 
+  const checkBy =
+    (method) =>
+    async (barcode, pack = {}) => {
+      const result = await phone.check({ barcode, pack, method, countryAtScan: "NG" });
+      await settle();
+      return result;
+    };
+
   const phone = {
     file: join(folder, "hakika.db"),
     stored,
@@ -55,10 +63,8 @@ export function installApp(adapters = {}) {
       });
       return Object.assign(phone, services);
     },
-    scan: (barcode, pack = {}) =>
-      phone.check({ barcode, pack, method: "camera", countryAtScan: "NG" }),
-    type: (barcode, pack = {}) =>
-      phone.check({ barcode, pack, method: "manual", countryAtScan: "NG" }),
+    scan: checkBy("camera"),
+    type: checkBy("manual"),
     entries: async (filter = {}) =>
       (await phone.history.list({ search: "", ...filter }, EVERYTHING)).items,
     version: () => phone.catalogue.status.get().stored,

@@ -9,7 +9,7 @@ export interface Pack {
   serial?: string;
 }
 
-export type ScanError = BarcodeError | "malformed" | "date" | "not_gs1";
+type ScanError = BarcodeError | "malformed" | "date" | "not_gs1";
 export type ScanReading =
   { ok: true; barcode: string; pack: Pack } | { ok: false; error: ScanError };
 

@@ -1,6 +1,6 @@
 import { spawnSync } from "node:child_process";
 
-export type Platform = "web" | "android" | "ios";
+type Platform = "web" | "android" | "ios";
 
 interface Export {
   platform: Platform;

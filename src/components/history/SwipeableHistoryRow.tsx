@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useDeleteCheck } from "@/hooks/useHistory";
@@ -15,6 +15,10 @@ export function SwipeableHistoryRow({ result }: { result: CheckResult }): ReactN
   const openResult = useOpenResult();
   // A browser ends a drag with a click, which must not open the entry.
   const isSwiping = useRef(false);
+  useEffect(() => {
+    if (deletion.error) isSwiping.current = false;
+  }, [deletion.error]);
+
   return (
     <View className="gap-2 px-5.5 pb-3.5">
       <Swipeable

@@ -13,10 +13,11 @@ const PHONE_TOOLS = `${__dirname}/test/app/support/jest`;
 
 function onPhone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const babel = (caller) => [
+  const babel = (caller, options = {}) => [
     "babel-jest",
     {
-      presets: ["babel-preset-expo"],
+      presets: [["babel-preset-expo", options]],
+      inputSourceMap: false,
       plugins: [`${PHONE_TOOLS}/lazy-imports.js`],
       caller: { name: "metro", bundler: "jest", platform, ...caller },
     },
@@ -35,15 +36,17 @@ function onPhone(platform) {
     },
     modulePathIgnorePatterns: ["<rootDir>/dist"],
     transform: {
-      "/node_modules/.+\\.[jt]sx?$": babel({ isNodeModule: true }),
+      "/node_modules/.+\\.[jt]sx?$": babel({ isNodeModule: true }, { lazyImports: true }),
       "/test/.+\\.tsx?$": babel(),
       "\\.tsx?$": babel({ supportsReactCompiler: true }),
       "\\.css$": `${PHONE_TOOLS}/css-transform.js`,
       "\\.(catalogue|png|ttf|xml)$": `${PHONE_TOOLS}/asset-transform.js`,
     },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace("(.pnpm|", "(nativewind|"),
-    ),
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns.map((pattern) => pattern.replace(".pnpm", "nativewind")),
+      // Compiled already.
+      "/node_modules/(expo-router/build|.+/commonjs)/",
+    ],
     setupFiles: preset.setupFiles,
     setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.ts"],
   };

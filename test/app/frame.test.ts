@@ -52,6 +52,7 @@ test("every control stays clear of the status bar and the home bar", async () =>
 
 describe("the keyboard", () => {
   const KEYBOARD = { screenX: 0, screenY: 552, width: 393, height: 300 };
+  const scrollerAround = (view) => closest(view, ({ type }) => type === "RCTScrollView");
 
   test.each([
     ["Barcode number", () => tap("Type barcode")],
@@ -67,7 +68,14 @@ describe("the keyboard", () => {
     });
 
     expect(isPaddedBy(field, "paddingBottom", KEYBOARD.height)).toBe(true);
-    expect(closest(field, ({ type }) => type === "RCTScrollView")).toHaveProp(
+    expect(scrollerAround(field)).toHaveProp("keyboardShouldPersistTaps", "handled");
+  });
+
+  test("does not swallow the first tap in a sheet", async () => {
+    await launch({ products: [product()], url: "/browse" });
+    await tap("Country: Nigeria");
+
+    expect(scrollerAround(screen.getByRole("radio", { name: "Ghana" }))).toHaveProp(
       "keyboardShouldPersistTaps",
       "handled",
     );

@@ -5,6 +5,9 @@ import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
 import { phoneFetch, PhoneRequest } from "./network";
 import { onSql as mockOnSql, phone, phone as mockPhone } from "./phone";
 
+// Babel would write this into the libraries that Jest leaves as they are.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
+
 const emitter = () => ({ addListener() {}, removeListeners() {} });
 
 function cameraPermission() {
@@ -41,8 +44,10 @@ const expoModules = {
 const registry = jest.requireMock("expo-modules-core");
 for (const lookup of ["requireNativeModule", "requireOptionalNativeModule"]) {
   const fromPreset = registry[lookup];
-  registry[lookup] = (name) => expoModules[name] ?? fromPreset(name);
+  registry[lookup] = (name) => (expoModules[name] ??= fromPreset(name));
 }
+// The preset would search the disk for a mock of each of the router's many native views.
+registry.requireNativeViewManager = (name) => `ViewManagerAdapter_${name}`;
 
 export const connection = () => ({
   type: phone.isConnected ? "cellular" : "none",

@@ -1,11 +1,13 @@
 import "./native-modules";
-import "expo-router/testing-library";
 import { format } from "node:util";
 import { Linking } from "react-native";
 import { STARTER } from "../../support/catalogue";
 import { discardPhone, unpackPhone } from "./phone";
 
-// The router's test helper swaps in a partial mock. The real library lacks only measuring.
+// The router's test helper loads Reanimated, which is slow, only to swap in a partial mock.
+// Screens that need it get the real library instead, which under Jest lacks only measuring.
+jest.doMock("react-native-reanimated", () => ({}));
+jest.requireActual("expo-router/testing-library");
 jest.dontMock("react-native-reanimated");
 jest.mock("react-native-reanimated/lib/module/platformFunctions/measure", () => ({
   measure: () => ({ pageX: 0 }),

@@ -111,6 +111,6 @@ test("a double tap on Check records one check", async ({ app }) => {
   await app.button("Check").dblclick();
 
   await app.tap("Back");
-  await app.restart();
+  await app.openTab("History");
   await expect(app.historyRows).toHaveCount(1);
 });

@@ -51,10 +51,13 @@ test("an empty or refused lookup shows nothing, and only the refused one is trie
   ]) {
     network.answerReference(reply);
     await Promise.all([page.waitForResponse(`${REFERENCE_URL}/**`), app.typeEach(barcode)]);
-    await app.historyRows.first().click();
+    await app.openTab("History");
+    await app.historyRows.filter({ hasText: barcode }).click();
+    await expect(app.detail("Barcode")).toHaveText(barcode);
     await expect(page.getByRole("alert")).toHaveText([/^Not verified/]);
     await expect(app.text(LABEL)).toBeHidden();
     await app.tap("Back");
+    await app.openTab("Home");
   }
 
   network.answerReference(SHAMPOO);

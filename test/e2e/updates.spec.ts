@@ -63,6 +63,7 @@ test("a batch notice added by SQL arrives in a delta and flags only the checks t
 
   await app.openTab("Home");
   await expect(page.getByRole("alert")).toContainText([/Withdrawn since.*Recalled batch AB21/]);
+  await expect(app.historyRows).toHaveCount(3);
   const [unknownBatch, otherBatch, recalledBatch] = await app.historyRows.all();
   await expect(recalledBatch).toContainText(SINCE);
   await expect(otherBatch).not.toContainText(SINCE);

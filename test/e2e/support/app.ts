@@ -100,7 +100,7 @@ export class App {
     const [earlierVerdict] = await this.verdict.elementHandles();
     await this.tap(button);
     await earlierVerdict?.waitForElementState("hidden");
-    await expect(this.verdict).toBeVisible();
+    await expect(this.detail("Barcode")).toBeVisible();
   }
 
   async updateNow(answer = "Catalogue updated") {

@@ -51,12 +51,17 @@ export const test = base.extend({
   app: async ({ context, page, cameraVideo, network: _watched }, provide) => {
     const errors = [];
     context.on("weberror", (failure) => errors.push(failure.error()));
+    // Playwright's clock catches what a timer throws, and only logs it.
+    context.on("console", (message) => {
+      if (message.type() === "error" && !message.text().startsWith("Failed to load resource"))
+        errors.push(message.text());
+    });
     await context.clock.install({ time: NOW });
     await context.addInitScript(installHardware);
     const app = new App(page, cameraVideo);
     await app.holdUp(undefined);
     await provide(app);
-    expect(errors, "uncaught errors in the page").toEqual([]);
+    expect(errors, "errors in the page").toEqual([]);
   },
 
   /** Puts the real server, on a PostgreSQL database of its own, behind the API's address. */

@@ -31,7 +31,7 @@ export const TOURS = {
     await app.openTab("Browse");
     await stop("Browse", app.productRows.first());
     await app.productRows.first().click();
-    await stop("product detail", app.verdict);
+    await stop("product detail", app.detail("Barcode"));
     await app.tap("Back");
     await app.field("Search name or brand").fill("zzz");
     await stop("Browse, no match", app.text("No products match"));
@@ -47,7 +47,7 @@ export const TOURS = {
     await stop("Manual Entry, mistyped", app.text("This number looks mistyped"));
     await app.field("Barcode number").fill(POSTINOR);
     await app.tap("Check");
-    await stop("Verified, with a batch alert", app.verdict);
+    await stop("Verified, with a batch alert", app.detail("Barcode"));
     await app.holdUp(qrCode("Win a prize"));
     await app.tap("Scan another");
     await app.tap("Torch");
@@ -64,7 +64,7 @@ export const TOURS = {
     await app.tap("Close");
     await app.tap("Back");
     await app.type(SHEESHA);
-    await stop("Warning", app.verdict);
+    await stop("Warning", app.detail("Barcode"));
     await app.tap("Delete from history");
     await stop("delete sheet", app.sheet);
     await app.tap("Cancel");
@@ -92,7 +92,7 @@ export const TOURS = {
     await app.openTab("Home");
     await stop("Home, with an alert", app.button("Dismiss"));
     await app.tap("See details");
-    await stop("Result, withdrawn since", app.verdict);
+    await stop("Result, withdrawn since", app.detail("Barcode"));
   },
 
   async "what goes wrong"({ app, network }, stop) {

@@ -1,5 +1,10 @@
 import { readFile, rename, writeFile } from "node:fs/promises";
-import { prepareZXingModule, writeBarcode, type WriterOptions } from "zxing-wasm/writer";
+import {
+  prepareZXingModule,
+  writeBarcode,
+  type WriteResult,
+  type WriterOptions,
+} from "zxing-wasm/writer";
 
 const WIDTH = 640;
 const HEIGHT = 480;
@@ -18,11 +23,15 @@ async function loadWriter(): Promise<unknown> {
   });
 }
 
-async function draw(picture: Buffer, { text, ...options }: PrintedCode): Promise<void> {
+export async function printCode({ text, ...options }: PrintedCode): Promise<WriteResult> {
   await (writerLoaded ??= loadWriter());
-  const { symbol, error } = await writeBarcode(text, options);
-  if (error) throw new Error(error);
+  const printed = await writeBarcode(text, options);
+  if (printed.error) throw new Error(printed.error);
+  return printed;
+}
 
+async function draw(picture: Buffer, code: PrintedCode): Promise<void> {
+  const { symbol } = await printCode(code);
   const scale = Math.floor(200 / symbol.width);
   const left = Math.floor((WIDTH - symbol.width * scale) / 2);
   const top = Math.floor((HEIGHT - symbol.height * scale) / 2);

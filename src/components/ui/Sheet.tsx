@@ -43,7 +43,10 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             className="w-full max-w-120 shrink self-center rounded-t-hero border border-b-0 border-cardEdge bg-canvas"
             style={{ paddingBottom: bottom }}
           >
-            <ScrollView contentContainerClassName="gap-3.5 p-5.5">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3.5 p-5.5"
+            >
               <View className="flex-row items-center gap-3">
                 <Heading size="lead" className="flex-1">
                   {title}

@@ -99,6 +99,22 @@ test("the next day's check brings a card to Home, which stays until it is dismis
   await expect(card).toBeHidden();
 });
 
+test("a card that arrives while Home is scrolled down comes into view", async ({
+  app,
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.typeEach(LONART, LONART, LONART);
+  await app.historyRows.last().scrollIntoViewIfNeeded();
+  await withdraw(server, LONART);
+
+  await app.sendToBackground();
+  await page.clock.fastForward(DAY_MS);
+  await app.bringToFront();
+  await expect(page.getByRole("alert").getByText(SINCE)).toBeInViewport();
+});
+
 test("a restart on the same day asks nothing, and Update now always answers", async ({
   app,
   network,

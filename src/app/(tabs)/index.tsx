@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
+import type { ScrollView } from "react-native";
 import { OutOfDateNote } from "@/components/catalogue/OutOfDateNote";
 import { CatalogueStatusLine } from "@/components/home/CatalogueStatusLine";
 import { HomeHeader } from "@/components/home/HomeHeader";
@@ -9,11 +10,12 @@ import { Heading } from "@/components/ui/Heading";
 import { ScrollBody, TabScreen } from "@/components/ui/Screen";
 
 export default function HomeRoute(): ReactNode {
+  const page = useRef<ScrollView>(null);
   return (
     <TabScreen>
-      <ScrollBody>
+      <ScrollBody ref={page}>
         <HomeHeader />
-        <WithdrawalAlerts />
+        <WithdrawalAlerts page={page} />
         <Heading size="title" className="pb-1">
           {"Check it before\nyou buy it."}
         </Heading>

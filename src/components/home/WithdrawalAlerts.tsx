@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { useEffect, type ReactNode, type RefObject } from "react";
+import { Text, View, type ScrollView } from "react-native";
 import { useOpenResult } from "@/hooks/useResult";
 import { useWithdrawalAlerts } from "@/hooks/useWithdrawalAlerts";
 import { formatDate } from "@/utils/dates";
@@ -10,10 +10,16 @@ import { Note } from "../ui/Note";
 
 const MAX_SHOWN = 3;
 
-export function WithdrawalAlerts(): ReactNode {
+export function WithdrawalAlerts({ page }: { page: RefObject<ScrollView | null> }): ReactNode {
   const { alerts, dismiss } = useWithdrawalAlerts();
   const openResult = useOpenResult();
   const waiting = alerts.length - MAX_SHOWN;
+
+  // On a page that was left scrolled down, a new alert would arrive out of sight.
+  useEffect(() => {
+    if (alerts.length > 0) page.current?.scrollTo({ y: 0, animated: false });
+  }, [alerts.length, page]);
+
   return (
     <>
       {alerts.slice(0, MAX_SHOWN).map((result) => (

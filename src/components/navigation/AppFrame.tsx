@@ -12,9 +12,9 @@ function PhoneColumn({ children }: PropsWithChildren): ReactNode {
   const { scheme } = useTheme();
   useEffect(() => hideSplash(), []);
   return (
-    <View className="flex-1 bg-canvas">
+    <View className="flex-1 bg-canvas web:bg-chip">
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <View className="w-full max-w-120 flex-1 self-center">{children}</View>
+      <View className="w-full max-w-120 flex-1 self-center web:bg-canvas">{children}</View>
     </View>
   );
 }

@@ -64,6 +64,7 @@ export function Viewfinder({ squareOnly, onCode, onFailure, onTypeInstead }: Pro
       <ButtonBar isOverCamera>
         <BarButton
           label="Torch"
+          style={{ minWidth: "30%" }}
           icon={isTorchOn ? "flashlight" : "flashlight-outline"}
           variant={isTorchOn ? "cameraLit" : "cameraDark"}
           aria-pressed={isTorchOn}

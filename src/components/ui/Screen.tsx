@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import type { PropsWithChildren, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -28,9 +28,13 @@ export function FullScreen({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function ScrollBody({ children }: PropsWithChildren): ReactNode {
+export function ScrollBody({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow gap-3.5 px-5.5 pb-5 pt-1"

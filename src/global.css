@@ -42,7 +42,6 @@
   --color-text: var(--text);
   --color-muted: var(--muted);
   --color-primary: var(--primary);
-  --color-primaryPressed: var(--primaryPressed);
   --color-onPrimary: var(--onPrimary);
   --color-verifiedFill: var(--verifiedFill);
   --color-verifiedRing: var(--verifiedRing);

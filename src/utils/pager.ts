@@ -1,6 +1,8 @@
 import type { Page, Range } from "@/types/list";
 import { createSignal, type Subscribe } from "./observable";
 
+/** The rows that fill a phone's screen. A new filter paints these before it mounts any others. */
+export const FIRST_PAGE_SIZE = 7;
 const PAGE_SIZE = 30;
 
 export interface Pager<Item> {
@@ -15,33 +17,37 @@ export function createPager<Item>(
   onSourceChange: Subscribe,
 ): Pager<Item> {
   const extended = createSignal();
-  let wanted = PAGE_SIZE;
+  let requestedRowCount = FIRST_PAGE_SIZE;
   let cache: { items: Item[] } = { items: [] };
 
   return {
     async load() {
-      const filling = cache;
-      const { items } = filling;
-      const page = await loadPage({ offset: items.length, limit: wanted - items.length });
-      filling.items = [...items, ...page.items];
-      return { ...page, items: filling.items };
+      // A source change replaces `cache`, so a stale page is written only to the discarded one.
+      const cacheAtStart = cache;
+      const { items } = cacheAtStart;
+      const page = await loadPage({
+        offset: items.length,
+        limit: requestedRowCount - items.length,
+      });
+      cacheAtStart.items = [...items, ...page.items];
+      return { ...page, items: cacheAtStart.items };
     },
 
     extend() {
-      if (cache.items.length < wanted) return;
-      wanted += PAGE_SIZE;
+      if (cache.items.length < requestedRowCount) return;
+      requestedRowCount += PAGE_SIZE;
       extended.emit();
     },
 
     subscribe(listener) {
-      const stops = [
+      const unsubscribers = [
         extended.subscribe(listener),
         onSourceChange(() => {
           cache = { items: [] };
           listener();
         }),
       ];
-      return () => stops.forEach((stop) => stop());
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
   };
 }

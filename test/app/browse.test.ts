@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { FIRST_PAGE_SIZE } from "@/utils/pager";
 import { A, notice, product, STARTER, withdrawn } from "../support/catalogue";
 import { choose, fill, launch, openTab, press, tap } from "./support/app";
 import { list, scrollToEnd } from "./support/gestures";
@@ -38,6 +39,22 @@ test("scrolling reads further pages, and draws only the rows nearby", async () =
   expect(data.length).toBeGreaterThan(firstPage.length);
   expect(productRows().map(textOf).join()).toContain(firstPage.at(-1).name);
   expect(productRows().length).toBeLessThan(data.length);
+});
+
+test("a new filter renders one screenful of rows first", async () => {
+  const rowCounts = [];
+  await launch({ url: "/browse", onFrame: () => rowCounts.push(list()?.props.data?.length) });
+  rowCounts.length = 0;
+  await choose("Drinks");
+
+  expect(rowCounts).toContain(FIRST_PAGE_SIZE);
+});
+
+test("a new filter loads its second page without a scroll event", async () => {
+  await launch({ url: "/browse" });
+  await choose("Drinks");
+
+  expect(list().props.data.length).toBeGreaterThan(FIRST_PAGE_SIZE);
 });
 
 test("each category chip narrows the list", async () => {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, FlatList, Platform, View, type ListRenderItem } from "react-native";
 import { useTheme } from "@/context/ThemeContext";
 import type { PagedRows } from "@/hooks/usePagedRows";
+import { FIRST_PAGE_SIZE } from "@/utils/pager";
 import { FailurePlacard } from "./Placard";
 
 interface Props<Item> {
@@ -30,7 +31,7 @@ export function PagedList<Item>({ rows, header, empty, keyOf, renderRow }: Props
       ListEmptyComponent={<View className="grow justify-center px-5.5">{standIn}</View>}
       onEndReached={showMore}
       onEndReachedThreshold={1}
-      initialNumToRender={7}
+      initialNumToRender={FIRST_PAGE_SIZE}
       maxToRenderPerBatch={6}
       windowSize={3}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
-import { lazy, Suspense, type ReactNode } from "react";
-import { TabScreen } from "@/components/ui/Screen";
+import { lazy, Suspense, useDeferredValue, type ReactNode } from "react";
+import { TabHeader } from "@/components/navigation/Headers";
+import { ScrollBody, TabScreen } from "@/components/ui/Screen";
 
 // Only this tab needs the gesture and animation libraries, a third of all the app's code.
 const HistoryList = lazy(async () => ({
@@ -7,10 +8,18 @@ const HistoryList = lazy(async () => ({
 }));
 
 export default function HistoryRoute(): ReactNode {
+  // A deferred render suspends with no fallback, which React would keep on screen for 300 ms.
+  const isPastFirstFrame = useDeferredValue(true, false);
   return (
     <TabScreen>
       <Suspense>
-        <HistoryList />
+        {isPastFirstFrame ? (
+          <HistoryList />
+        ) : (
+          <ScrollBody>
+            <TabHeader title="History" />
+          </ScrollBody>
+        )}
       </Suspense>
     </TabScreen>
   );

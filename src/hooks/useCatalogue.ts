@@ -5,6 +5,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useSettings } from "@/context/SettingsContext";
 import { onAppStateChange } from "@/lib/foreground";
 import { isOutOfDate, type UpdateOutcome } from "@/services/update.service";
+import { isWithinLast } from "@/utils/dates";
 import { explain, explainFailedUpdate } from "@/utils/errors";
 import { countOf } from "@/utils/names";
 import { useAction } from "./useAction";
@@ -13,6 +14,8 @@ const OUTCOMES: Record<UpdateOutcome, string> = {
   updated: "Catalogue updated",
   current: "Already up to date",
 };
+
+const OUTCOME_TTL_MS = 3_600_000;
 
 interface Catalogue {
   stored?: CatalogueVersion;
@@ -49,8 +52,14 @@ export function useCatalogueUpdate(): CatalogueUpdate {
   const { updates, catalogue } = useServices();
   const received = useSyncExternalStore(updates.progress.subscribe, updates.progress.get);
   const { isRunning, outcome, error, run } = useAction(
-    () => updates.updateNow(),
+    async () => ({ kind: await updates.updateNow(), finishedAt: new Date().toISOString() }),
     () => explainFailedUpdate(catalogue.status.get().stored?.updatedAt),
+  );
+  // Tabs stay mounted for weeks, so "Already up to date" must expire.
+  const success = useSyncExternalStore(onAppStateChange, () =>
+    outcome && isWithinLast(OUTCOME_TTL_MS, outcome.finishedAt)
+      ? OUTCOMES[outcome.kind]
+      : undefined,
   );
   // A later success, even in the background, outdates a failure.
   const { lastCheckedAt } = useSettings();
@@ -61,7 +70,7 @@ export function useCatalogueUpdate(): CatalogueUpdate {
   return {
     isRunning,
     hasFailed: Boolean(failure),
-    message: isRunning ? progress : (failure ?? (outcome && OUTCOMES[outcome])),
+    message: isRunning ? progress : (failure ?? success),
     start() {
       setCheckedBeforeStart(lastCheckedAt);
       run();

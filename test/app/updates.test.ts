@@ -76,6 +76,17 @@ test("Update now shows that it is working, gives up after 10 s, and always answe
   expect(screen.getByText("Already up to date")).toBeVisible();
 });
 
+test("the result of Update now is hidden when the app returns a day later", async () => {
+  await launch({ products: [product()], url: "/settings" });
+  serveCatalogue([product()], 1);
+  await tap("Update now");
+  expect(screen.getByText("Already up to date")).toBeVisible();
+
+  await setConnected(false);
+  await comeBackAfter(24);
+  expect(screen.queryByText("Already up to date")).toBeNull();
+});
+
 test("the app checks by itself when a connection comes, and then on return once a day", async () => {
   await launch({ products: [product()] });
   serveCatalogue([product()], 1);

@@ -1,7 +1,7 @@
 import { VERDICT_LOOKS } from "@/theme/verdicts";
 import type { CheckResult } from "@/types/history";
 import { formatDate } from "@/utils/dates";
-import { summariseNotices } from "@/utils/notice-wording";
+import { formatAlert, summariseNotices } from "@/utils/notice-wording";
 import { listDetails, productName } from "@/utils/product-details";
 import * as wording from "@/utils/verdict-wording";
 
@@ -16,13 +16,7 @@ export function composeSharedText(result: CheckResult): string {
       ...wording.explainVerdict(verdict, result),
       verdict === "warning" && wording.adviceOnWarning(product),
     ],
-    [
-      notices?.title,
-      notices?.lead,
-      ...(notices?.alerts ?? []).map(
-        ({ batches, reason, source }) => `${batches}. ${reason} (${source})`,
-      ),
-    ],
+    [notices?.title, notices?.lead, ...(notices?.alerts ?? []).map(formatAlert)],
     listDetails(result, product).map((detail) => detail.join(": ")),
     [
       wording.restrictedNote(result.barcode),

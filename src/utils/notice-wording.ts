@@ -6,26 +6,45 @@ import { productName } from "./product-details";
 
 export const BATCH_ALERT_MARK = "Alert on some batches";
 
+/** One paragraph, split so that a screen can set `batches` in bold. */
+interface AlertText {
+  batches: string;
+  explanation: string;
+}
+
 export interface NoticeSummary {
   standing: BatchStanding;
   title: string;
   lead: string;
-  alerts: { batches: string; reason: string; source: string }[];
+  alerts: AlertText[];
 }
 
-export function describeSource({ authority, reference, issuedOn }: BatchNotice): string {
+function describeSource({ authority, reference, issuedOn }: BatchNotice): string {
   const date = issuedOn && formatDate(issuedOn);
   return [authority, reference, ...(date && !reference.includes(date) ? [date] : [])].join(", ");
 }
 
-/** For notices of one kind. */
-export function describeBatches(notices: BatchNotice[]): string {
-  const kind = notices[0]?.kind === "falsified" ? "Falsified" : "Recalled";
-  return `${kind} ${notices.length === 1 ? "batch" : "batches"} ${notices.map(({ batch }) => batch).join(", ")}`;
+function formatBatchList(notices: BatchNotice[]): string {
+  const noun = notices.length === 1 ? "batch" : "batches";
+  return `${noun} ${notices.map(({ batch }) => batch).join(", ")}`;
+}
+
+/** `notices` must share their kind, reason and source. */
+export function describeAlert(notices: [BatchNotice, ...BatchNotice[]]): AlertText {
+  const [first] = notices;
+  const kind = first.kind === "falsified" ? "Falsified" : "Recalled";
+  return {
+    batches: `${kind} ${formatBatchList(notices)}.`,
+    explanation: `${first.reason} (${describeSource(first)})`,
+  };
+}
+
+export function formatAlert({ batches, explanation }: AlertText): string {
+  return `${batches} ${explanation}`;
 }
 
 // One alert often names several batches, and reads best as one paragraph.
-function groupByAlert(notices: BatchNotice[]): NoticeSummary["alerts"] {
+function groupByAlert(notices: BatchNotice[]): AlertText[] {
   const groups = new Map<string, [BatchNotice, ...BatchNotice[]]>();
   for (const notice of notices) {
     const key = [notice.kind, notice.reason, describeSource(notice)].join("\n");
@@ -33,11 +52,7 @@ function groupByAlert(notices: BatchNotice[]): NoticeSummary["alerts"] {
     if (group) group.push(notice);
     else groups.set(key, [notice]);
   }
-  return [...groups.values()].map((group) => ({
-    batches: describeBatches(group),
-    reason: group[0].reason,
-    source: describeSource(group[0]),
-  }));
+  return [...groups.values()].map(describeAlert);
 }
 
 /** The product's batch notices, unless this pack's batch is among them: the banner then says so. */
@@ -47,7 +62,7 @@ export function summariseNotices(facts: Facts): NoticeSummary | undefined {
   if (notices.length === 0 || standing === "listed") return undefined;
   return {
     standing,
-    title: `Alert on ${notices.length === 1 ? "batch" : "batches"} ${notices.map(({ batch }) => batch).join(", ")}`,
+    title: `Alert on ${formatBatchList(notices)}`,
     lead:
       standing === "unknown"
         ? `Compare the batch number printed on your ${productName(facts.product)}.`

@@ -10,7 +10,7 @@ import {
 import type { Market, Verdict } from "@hakika/core/vocabulary";
 import { formatDate } from "./dates";
 import { countOf, countryName } from "./names";
-import { describeBatches, describeSource } from "./notice-wording";
+import { describeAlert, formatAlert } from "./notice-wording";
 
 export const WITHDRAWN_SINCE = "Withdrawn since you checked";
 export const EXPIRY_NOT_CHECKED =
@@ -23,7 +23,7 @@ const RESTRICTED_NOTES: Record<RestrictedKind, string> = {
 };
 
 function describeListedBatch(notice: BatchNotice): string {
-  return `${describeBatches([notice])}. ${notice.reason} (${describeSource(notice)})`;
+  return formatAlert(describeAlert([notice]));
 }
 
 export function describeCause(cause: Cause | LaterCause): string {

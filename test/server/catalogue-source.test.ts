@@ -1,4 +1,4 @@
-import { createCatalogueSource } from "../../server/api/catalogue-source";
+import { createCatalogueSource, MAX_PENDING_PAGE_BUILDS } from "../../server/api/catalogue-source";
 import { sharedRead } from "../../server/api/shared-read";
 import { sampleCatalogue } from "./support/catalogues";
 import { givenDatabase } from "./support/fixtures";
@@ -15,6 +15,31 @@ test.each(["whole", "page"])("a %s body is built once for each version", async (
   bodies.push(...(await askTogether()));
 
   expect([...new Set(bodies)].map(({ edition }) => edition.version)).toEqual([1, 2]);
+});
+
+describe("with more uncached page requests than MAX_PENDING_PAGE_BUILDS", () => {
+  const EXCESS_COUNT = 5;
+  const REQUEST_COUNT = MAX_PENDING_PAGE_BUILDS + EXCESS_COUNT;
+  let source;
+  let results;
+
+  beforeEach(async () => {
+    const { pool } = await givenDatabase(sampleCatalogue(50));
+    source = createCatalogueSource(pool);
+    const requests = Array.from({ length: REQUEST_COUNT }, (_, since) => source.page({ since }));
+    results = await Promise.allSettled(requests);
+  });
+
+  test("only the excess requests are rejected, with status 503", () => {
+    const rejections = results.filter(({ status }) => status === "rejected");
+    expect(rejections.map(({ reason }) => reason.status)).toEqual(Array(EXCESS_COUNT).fill(503));
+  });
+
+  test("a rejected request succeeds once the pending builds have finished", async () => {
+    const rejectedSince = results.findIndex(({ status }) => status === "rejected");
+    expect(rejectedSince).toBe(MAX_PENDING_PAGE_BUILDS);
+    expect((await source.page({ since: rejectedSince })).edition.version).toBe(1);
+  });
 });
 
 test("those who ask during a read share the next one, never the one under way", async () => {

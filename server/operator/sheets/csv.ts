@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { checkRowCount, checkRowSize } from "./limits";
+import { checkLineLengths, checkRowCount, checkRowSize } from "./limits";
 import { isFilled, type Cell, type Row } from "./sheet";
 
 /** How much a row looks like the header. */
@@ -27,6 +27,7 @@ function findSeparator(text: string, headerScore: HeaderScore): string | undefin
 
 export function readCsv(bytes: Buffer, headerScore: HeaderScore): Row[] {
   const text = decode(bytes).replace(/\r\n?/g, "\n");
+  checkLineLengths(text);
   const rows: Row[] = [];
   let line = 1;
   let start = 0;

@@ -21,6 +21,15 @@ export function checkRowSize({ line, cells }: Row): void {
   }
 }
 
+/** Runs before parsing, because the parser allocates a whole row before `checkRowSize` sees it. */
+export function checkLineLengths(text: string): void {
+  let line = 0;
+  for (const [lineText] of text.matchAll(/[^\n]*\n?/g)) {
+    line += 1;
+    checkRowSize({ line, cells: [lineText] });
+  }
+}
+
 export function checkRowCount(filledRows: number): void {
   if (filledRows > MAX_ROWS) {
     throw new Error(`it is over the limit of ${counted(MAX_ROWS, "row")}. Split it`);

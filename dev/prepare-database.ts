@@ -1,19 +1,10 @@
-import { escapeIdentifier, type DatabaseError } from "pg";
+import type { DatabaseError } from "pg";
+import { createDatabase } from "../scripts/lib/database-admin";
 import { migrate } from "../server/db/migrate";
 import { createPool } from "../server/db/pool";
 import { seedFromBundle } from "../server/operator/bundle";
 
 const NO_SUCH_DATABASE = "3D000";
-
-async function createDatabase(url: string): Promise<void> {
-  const address = new URL(url);
-  const name = decodeURIComponent(address.pathname.slice(1));
-  address.pathname = "/postgres";
-  const pool = createPool(address.href);
-  await pool
-    .query(`CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`)
-    .finally(() => pool.end());
-}
 
 /** Creates, migrates and seeds the database. Edits made to it earlier are kept. */
 export async function prepareDatabase(url: string): Promise<void> {

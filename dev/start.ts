@@ -2,6 +2,7 @@
 import getPort, { portNumbers } from "get-port";
 import { spawn } from "node:child_process";
 import { startServerProcess } from "../scripts/lib/api-process";
+import { describeServerError } from "../scripts/lib/database-admin";
 import { runScript } from "../scripts/lib/run-script";
 import { databaseUrl, listenAddress } from "../server/settings";
 import { prepareDatabase } from "./prepare-database";
@@ -17,8 +18,7 @@ async function startApi(port: number): Promise<string> {
   try {
     await prepareDatabase(url);
   } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    return `PostgreSQL at ${host} cannot be used (${message || code}), so the app runs on its bundled catalogue. For updates, start it or set DATABASE_URL.`;
+    return `${describeServerError(url, error as NodeJS.ErrnoException)}, so the app runs on its bundled catalogue. For updates, start it or set DATABASE_URL.`;
   }
   // On every interface, so that a phone on the same network reaches it.
   const api = await startServerProcess(["--import", "tsx", "server/main.ts"], {

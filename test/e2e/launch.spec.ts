@@ -105,7 +105,8 @@ test("a second tab says so, and takes over once the first is closed", async ({ a
   await app.page.close();
   await expect(async () => {
     // A read that was already waiting may take the database first, and the button then goes.
-    if (await second.button("Try again").isVisible()) await second.tap("Try again");
+    const retryButton = second.button("Try again");
+    if (await retryButton.isVisible()) await retryButton.click({ timeout: 2000 });
     expect(await second.text("604 products").isVisible()).toBe(true);
   }).toPass();
   await expect(second.historyRows).toHaveText([/Lonart/]);

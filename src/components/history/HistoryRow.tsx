@@ -34,7 +34,7 @@ export function HistoryRow({ result, isBrief, ...props }: Props): ReactNode {
         <>
           <Text className={`type-label ${look.ink}`}>{look.word}</Text>
           {` · ${formatMoment(result.scannedAt, today)}`}
-          {!isBrief && `\n${barcode}${pack.batch ? ` · Batch ${pack.batch}` : ""}`}
+          {!isBrief && `\n${barcode}${pack.batch ? `\nBatch ${pack.batch}` : ""}`}
         </>
       }
       mark={isWithdrawnSince ? WITHDRAWN_SINCE : batchMark}

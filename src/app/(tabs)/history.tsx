@@ -8,7 +8,7 @@ const HistoryList = lazy(async () => ({
 }));
 
 export default function HistoryRoute(): ReactNode {
-  // A deferred render suspends with no fallback, which React would keep on screen for 300 ms.
+  // Deferred rendering replaces a Suspense fallback, because React shows one for at least 300 ms.
   const isPastFirstFrame = useDeferredValue(true, false);
   return (
     <TabScreen>

@@ -119,6 +119,13 @@ test("a file that cannot be trusted is refused whole, even with --skip-invalid",
 });
 
 describe("limits", () => {
+  test("an overlong row is refused when its quoted cell spans many short lines", async () => {
+    const name = `"${"word\n".repeat(25_000)}"`;
+    const result = await operator.importCsv([HEADER, productRow(BARCODE, { name })]);
+
+    expectRefusal(result, /line 2 is over the limit of 100,000 characters/);
+  });
+
   test("a file of too many bytes or rows, or with an endless row, is refused", async () => {
     const path = join(operator.folder, "huge.csv");
     writeFileSync(path, HEADER);
